@@ -1,0 +1,58 @@
+import type { Category } from '@/domain/catalog/catalog.types';
+import type { WordScore } from '@/domain/scoring/scoring.types';
+import type { PracticeMode } from '@/domain/settings/settings';
+
+export type SessionStatus = 'in_progress' | 'completed' | 'abandoned';
+
+/** A `retry` session practises a subset of a scenario's lines. */
+export type SessionType = 'full' | 'retry';
+
+/** The fields that are known when a session starts. */
+export interface NewSession {
+  id: string;
+  scenarioId: string;
+  /** Copied from the catalogue, so that history outlives a changed or removed scenario. */
+  scenarioTitle: string;
+  scenarioCategory: Category;
+  sessionType: SessionType;
+  /** ISO 8601, UTC. */
+  startedAt: string;
+  /** The device-local day of `startedAt`, as yyyy-MM-dd. */
+  localDate: string;
+  modeAtStart: PracticeMode;
+  speedAtStart: number;
+}
+
+export interface Session extends NewSession {
+  status: SessionStatus;
+  endedAt: string | null;
+  avgScore: number | null;
+  activeMs: number;
+  /** Whether every playable user line was scored; set at completion. */
+  isFullyScored: boolean;
+}
+
+/** The fields that are known when a turn ends. */
+export interface NewAttempt {
+  sessionId: string;
+  lineId: string;
+  /** Copied from the catalogue, as is `lineText`. */
+  lineOrder: number;
+  lineText: string;
+  mode: PracticeMode;
+  speed: number;
+  delaySec: number;
+  /** Null when unscored; empty when no speech was detected. */
+  recognizedText: string | null;
+  score: number | null;
+  /** Empty when unscored. */
+  wordScores: WordScore[];
+  /** ISO 8601, UTC. */
+  createdAt: string;
+}
+
+export interface LineAttempt extends NewAttempt {
+  id: string;
+  /** 1-based, per line within the session. */
+  attemptNo: number;
+}

@@ -1,0 +1,28 @@
+const sharedOptions = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  // These packages ship untranspiled code or ES modules only.
+  transformIgnorePatterns: [
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify/flash-list|@gorhom|n2words|standard-navigation))',
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+/** Tests of logic (`*.test.ts`) run once, without React Native. */
+const nodeProject = {
+  ...sharedOptions,
+  displayName: 'node',
+  testMatch: ['<rootDir>/**/*.test.ts'],
+};
+
+/** Tests that render (`*.test.tsx`) run on each platform's preset. */
+const platformProjects = ['ios', 'android'].map((platform) => ({
+  ...sharedOptions,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/**/*.test.tsx'],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+}));
+
+module.exports = { projects: [nodeProject, ...platformProjects], testTimeout: 60_000 };
