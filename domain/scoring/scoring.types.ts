@@ -34,3 +34,6 @@ export interface TranscriptWord {
   text: string;
   status: WordStatus | null;
 }
+
+/** Maps a pronunciation to the spellings that have it, separated by spaces. */
+export type HomophoneTable = Record<string, string>;
