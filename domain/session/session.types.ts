@@ -26,8 +26,11 @@ export interface NewSession {
 export interface Session extends NewSession {
   status: SessionStatus;
   endedAt: string | null;
+  /** The mean of each line's last score, rounded to an integer; null when no line was scored. */
   avgScore: number | null;
   activeMs: number;
+  /** The number of playable user lines; null unless the learner finished or left the session. */
+  playableLineCount: number | null;
   /** Whether every playable user line was scored; set at completion. */
   isFullyScored: boolean;
 }

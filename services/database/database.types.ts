@@ -12,3 +12,15 @@ export interface DatabaseDriver {
   connect(): Promise<SqlConnection>;
   createUuid(): string;
 }
+
+export type DatabaseTask<Result> = (connection: SqlConnection) => Promise<Result>;
+
+/** Runs tasks one at a time, in call order. A task that awaits another task deadlocks. */
+export interface Database {
+  withConnection<Result>(task: DatabaseTask<Result>): Promise<Result>;
+  /** Commits if `task` resolves and rolls back if it rejects. */
+  withTransaction<Result>(task: DatabaseTask<Result>): Promise<Result>;
+  createUuid(): string;
+  /** Closes the connection after the queued tasks. */
+  close(): Promise<void>;
+}
