@@ -1,0 +1,30 @@
+import { RepliqueDevice } from '@/modules/replique-device';
+
+import type { AudioEnvironment } from './audio.types';
+
+const CALL_POLL_INTERVAL_MS = 250;
+
+/** Polls, because Android 11 and older have no call event that works without a phone permission. */
+function onCallStart(listener: () => void): () => void {
+  let wasCallActive = RepliqueDevice.isCallActive();
+  const pollTimer = setInterval(() => {
+    const isCallActive = RepliqueDevice.isCallActive();
+    const hasCallStarted = isCallActive && !wasCallActive;
+    wasCallActive = isCallActive;
+    if (hasCallStarted) listener();
+  }, CALL_POLL_INTERVAL_MS);
+  return () => clearInterval(pollTimer);
+}
+
+export const audioEnvironment: AudioEnvironment = {
+  hasHeadphones: () => RepliqueDevice.hasHeadphones(),
+
+  onInterruption(listener) {
+    const unsubscribeFromCalls = onCallStart(() => listener('call'));
+    const unplugSubscription = RepliqueDevice.addListener('onUnplug', () => listener('unplug'));
+    return () => {
+      unsubscribeFromCalls();
+      unplugSubscription.remove();
+    };
+  },
+};

@@ -1,0 +1,66 @@
+import { Mutex } from 'async-mutex';
+import { setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
+import { Platform } from 'react-native';
+
+import type { PlaybackSession } from './audio-player.service';
+
+export interface CaptureSession {
+  /** Activates the session and keeps its configuration unchanged until `endCapture`. */
+  beginCapture(): Promise<void>;
+  /** Applies a `deactivate` that was requested during the capture. Never rejects. */
+  endCapture(): Promise<void>;
+}
+
+/**
+ * The one audio session that playback and capture share. It is activated for playback only, so
+ * listening never involves the microphone. On iOS the recognizer switches it to `playAndRecord`
+ * before a capture, and it keeps that category until it is deactivated.
+ */
+export function createAudioSession(): PlaybackSession & CaptureSession {
+  const mutex = new Mutex();
+  let isActive = false;
+  let isCapturing = false;
+  let isDeactivationRequested = false;
+
+  function activate(): Promise<void> {
+    isDeactivationRequested = false;
+    return mutex.runExclusive(async () => {
+      if (isActive) return;
+      // Android behaves this way by default, and there the call also turns the speakerphone on.
+      if (Platform.OS === 'ios') {
+        await setAudioModeAsync({ interruptionMode: 'doNotMix', playsInSilentMode: true });
+      }
+      await setIsAudioActiveAsync(true);
+      isActive = true;
+    });
+  }
+
+  function applyRequestedDeactivation(): Promise<void> {
+    return mutex.runExclusive(async () => {
+      if (!isDeactivationRequested || !isActive || isCapturing) return;
+      isActive = false;
+      try {
+        await setIsAudioActiveAsync(false);
+      } catch (error) {
+        console.warn('Audio session deactivation failed', error);
+      }
+    });
+  }
+
+  function deactivate(): Promise<void> {
+    isDeactivationRequested = true;
+    return applyRequestedDeactivation();
+  }
+
+  function beginCapture(): Promise<void> {
+    isCapturing = true;
+    return activate();
+  }
+
+  function endCapture(): Promise<void> {
+    isCapturing = false;
+    return applyRequestedDeactivation();
+  }
+
+  return { activate, deactivate, beginCapture, endCapture };
+}
