@@ -19,6 +19,8 @@ export interface SqlJsDriver extends DatabaseDriver {
   /** Calls `listener` before each statement; if it throws, the statement rejects. */
   setStatementListener(listener: StatementListener | null): void;
   isConnected(): boolean;
+  /** Closes the connection and returns the bytes of the file. */
+  exportFile(): Buffer;
 }
 
 /** Instantiates synchronously, so that loading needs no I/O callback under fake timers. */
@@ -44,21 +46,36 @@ function selectRows<Row>(sqlite: SqlJsDatabase, sql: string, parameters: SqlValu
   }
 }
 
+/** Closes `sqlite` and returns its committed contents. */
+function exportAndClose(sqlite: SqlJsDatabase): Uint8Array {
+  // The savepoint opens a transaction if none is active, so that ROLLBACK is always valid.
+  sqlite.run('SAVEPOINT closing; ROLLBACK');
+  const fileBytes = sqlite.export();
+  sqlite.close();
+  return fileBytes;
+}
+
 export function createSqlJsDriver(): SqlJsDriver {
-  let sqliteFile: SqlJsDatabase | null = null;
-  let openConnection: SqlConnection | null = null;
+  let fileBytes: Uint8Array | null = null;
+  let openSqlite: SqlJsDatabase | null = null;
   let areWritesFailing = false;
   let statementListener: StatementListener | null = null;
 
+  function closeFile(): void {
+    if (openSqlite) fileBytes = exportAndClose(openSqlite);
+    openSqlite = null;
+  }
+
   function createConnection(sqlite: SqlJsDatabase): SqlConnection {
     function checkStatement(sql: string, parameters: SqlValue[]): void {
-      if (connection !== openConnection) throw new Error(`Connection is closed: sql=${sql}`);
+      if (sqlite !== openSqlite) throw new Error(`Connection is closed: sql=${sql}`);
       statementListener?.(sql, parameters);
-      if (areWritesFailing && WRITE_STATEMENT.test(sql))
+      if (areWritesFailing && WRITE_STATEMENT.test(sql)) {
         throw new Error('database or disk is full');
+      }
     }
 
-    const connection: SqlConnection = {
+    return {
       async execAsync(sql) {
         checkStatement(sql, []);
         sqlite.run(sql);
@@ -73,20 +90,17 @@ export function createSqlJsDriver(): SqlJsDriver {
         return selectRows<Row>(sqlite, sql, parameters);
       },
       async closeAsync() {
-        if (connection === openConnection) openConnection = null;
+        if (sqlite === openSqlite) closeFile();
       },
     };
-    return connection;
   }
 
   return {
     async connect() {
       const { Database } = await loadSqlJs();
-      // `export` closes and reopens the file, which rolls back a transaction and resets pragmas.
-      sqliteFile?.export();
-      sqliteFile ??= new Database();
-      openConnection = createConnection(sqliteFile);
-      return openConnection;
+      closeFile();
+      openSqlite = new Database(fileBytes);
+      return createConnection(openSqlite);
     },
     createUuid: randomUUID,
     setWritesFailing(isFailing) {
@@ -95,6 +109,10 @@ export function createSqlJsDriver(): SqlJsDriver {
     setStatementListener(listener) {
       statementListener = listener;
     },
-    isConnected: () => openConnection !== null,
+    isConnected: () => openSqlite !== null,
+    exportFile() {
+      closeFile();
+      return Buffer.from(fileBytes ?? []);
+    },
   };
 }

@@ -1,8 +1,14 @@
-import type { NewAttempt, NewSession, SessionStatus } from '@/domain/session/session.types';
+import type {
+  NewAttempt,
+  NewSession,
+  Session,
+  SessionStatus,
+} from '@/domain/session/session.types';
 import { insertAttempt } from '@/services/database/attempt.queries';
 import { openDatabase } from '@/services/database/database';
 import type { Database, SqlValue } from '@/services/database/database.types';
 import { selectRow } from '@/services/database/select-row';
+import { selectSession } from '@/services/database/session-rows';
 import { endSession, insertSession } from '@/services/database/session.queries';
 
 import { createNewAttempt, createNewSession } from './factories';
@@ -45,6 +51,10 @@ export async function insertTestSession(
     });
   }
   return sessionId;
+}
+
+export function getSession(database: Database, sessionId: string): Promise<Session | null> {
+  return database.withConnection((connection) => selectSession(connection, sessionId));
 }
 
 export function selectRows<Row = Record<string, SqlValue>>(
