@@ -1,9 +1,9 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 
 /** A layer may import only the layers after it. */
 const LAYERS = ['app', 'components', 'hooks', 'contexts', 'store', 'services', 'domain'];
-const SUPPORT_DIRECTORIES = ['lib', 'constants', 'utils', 'modules', 'plugins', 'scripts'];
+const SUPPORT_DIRECTORIES = ['lib', 'constants', 'types', 'utils', 'modules', 'plugins', 'scripts'];
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
 
 const layerZones = LAYERS.slice(1).map((layer, index) => ({

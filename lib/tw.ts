@@ -1,0 +1,7 @@
+import { create } from 'twrnc';
+
+import config from '@/tailwind.config';
+
+const tw = create(config);
+
+export default tw;
