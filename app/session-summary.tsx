@@ -1,0 +1,39 @@
+import { SummaryContent } from '@/components/summary/SummaryContent';
+import { Button, QueryView, Screen, ScreenFooter } from '@/components/ui';
+import { planRetry } from '@/domain/practice/practice-plan';
+import type { SessionSummary } from '@/domain/session/session-summary';
+import { useSessionSummary } from '@/hooks/useScreenQueries';
+import { useSettings } from '@/hooks/useSettings';
+import type { StackScreenProps } from '@/types/navigation.types';
+
+export default function SessionSummaryScreen({
+  route,
+  navigation,
+}: StackScreenProps<'SessionSummary'>) {
+  const { settings } = useSettings();
+  const query = useSessionSummary(route.params.sessionId);
+  const summary = query.status === 'ready' ? query.data : null;
+  const canRetry = summary !== null && summary.weakLineIds.length > 0;
+
+  function retryWeakLines({ session, weakLineIds }: SessionSummary): void {
+    navigation.replace('Practice', planRetry(session.scenarioId, weakLineIds, settings));
+  }
+
+  return (
+    <Screen tint="primary" tintOpacity={0.12}>
+      <QueryView query={query} subject="your summary">
+        {(data) => data && <SummaryContent summary={data} />}
+      </QueryView>
+      <ScreenFooter>
+        {canRetry && (
+          <Button label="Retry weak lines" icon="refresh" onPress={() => retryWeakLines(summary)} />
+        )}
+        <Button
+          label="Done"
+          variant={canRetry ? 'outline' : 'primary'}
+          onPress={() => navigation.popTo('Tabs', { screen: 'Scenarios' })}
+        />
+      </ScreenFooter>
+    </Screen>
+  );
+}

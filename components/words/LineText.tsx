@@ -1,0 +1,44 @@
+import { View } from 'react-native';
+
+import { groupByLiaison } from '@/domain/practice/word-display';
+import tw from '@/lib/tw';
+
+import { Word, type WordAppearance } from './Word';
+
+const SPACE_WIDTH_RATIO = 0.27;
+
+function describeWord({ text, status, isHidden }: WordAppearance): string {
+  if (isHidden) return '…';
+  return status && status !== 'good' ? `${text} (${status})` : text;
+}
+
+interface LineTextProps {
+  words: WordAppearance[];
+  fontSize: number;
+}
+
+/** A line of French, laid out word by word so that each word can carry drawn marks. */
+export function LineText({ words, fontSize }: LineTextProps) {
+  const rowStyle = [
+    tw`max-w-full flex-row flex-wrap`,
+    { columnGap: Math.round(fontSize * SPACE_WIDTH_RATIO) },
+  ];
+  const hasPressableWords = words.some((word) => word.onPress);
+
+  return (
+    <View
+      accessible={!hasPressableWords}
+      aria-label={words.map(describeWord).join(' ')}
+      accessibilityLanguage="fr-FR"
+      style={rowStyle}
+    >
+      {groupByLiaison(words).map((group, groupIndex) => (
+        <View key={groupIndex} style={rowStyle}>
+          {group.map((word, wordIndex) => (
+            <Word key={wordIndex} {...word} fontSize={fontSize} />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}

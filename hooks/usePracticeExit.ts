@@ -1,0 +1,55 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+
+import { usePracticeController, usePracticeState } from '@/contexts/PracticeContext';
+import { hasEnded } from '@/domain/practice/practice-selectors';
+
+import { useShowToast } from './useShowToast';
+import { useStackNavigation } from './useStackNavigation';
+
+interface PracticeExit {
+  isConfirming: boolean;
+  confirmExit: () => void;
+  cancelExit: () => void;
+}
+
+/**
+ * Routes the exit button, Android back and the iOS back swipe through one path, and leaves the
+ * screen once the session's writes have settled.
+ */
+export function usePracticeExit(isResumed: boolean): PracticeExit {
+  const navigation = useStackNavigation();
+  const showToast = useShowToast();
+  const { sessionId, store, dispatch } = usePracticeController();
+  const outcome = usePracticeState((state) => state.outcome);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function confirmExit(): void {
+    setIsConfirming(false);
+    dispatch({ type: 'exitRequested' });
+  }
+
+  usePreventRemove(outcome === null, () => {
+    const state = store.getState();
+    if (hasEnded(state)) return;
+    if (state.attemptCount === 0 && !isResumed) return confirmExit();
+    dispatch({ type: 'pauseRequested' });
+    setIsConfirming(true);
+  });
+
+  useEffect(() => {
+    if (outcome === null) return;
+    const isCompleted = store.getState().phase === 'completed';
+    if (outcome === 'saved' && isCompleted) {
+      navigation.replace('SessionSummary', { sessionId });
+      return;
+    }
+    if (outcome === 'empty' && isCompleted)
+      showToast('Nothing was practised, so nothing was saved.');
+    if (outcome === 'unsaved')
+      showToast("Couldn't finish saving this session. Is your phone full?");
+    navigation.goBack();
+  }, [navigation, outcome, sessionId, showToast, store]);
+
+  return { isConfirming, confirmExit, cancelExit: () => setIsConfirming(false) };
+}

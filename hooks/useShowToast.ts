@@ -1,0 +1,7 @@
+import { useStore } from 'zustand';
+
+import { useRuntime } from '@/contexts/RuntimeContext';
+
+export function useShowToast(): (message: string) => void {
+  return useStore(useRuntime().toastStore, (state) => state.showToast);
+}
