@@ -1,0 +1,22 @@
+import { Emitter } from '@/dev/emitter';
+import type { AudioEnvironment, InterruptionCause } from '@/services/audio/audio.types';
+
+export class FakeAudioEnvironment implements AudioEnvironment {
+  areHeadphonesConnected = true;
+  private readonly interruptions = new Emitter<InterruptionCause>();
+
+  readonly onInterruption = this.interruptions.subscribe;
+
+  get listenerCount(): number {
+    return this.interruptions.listenerCount;
+  }
+
+  hasHeadphones(): boolean {
+    return this.areHeadphonesConnected;
+  }
+
+  emitInterruption(cause: InterruptionCause): void {
+    if (cause === 'unplug') this.areHeadphonesConnected = false;
+    this.interruptions.emit(cause);
+  }
+}
