@@ -1,6 +1,6 @@
 import { classifyPhrase, STATUS_WEIGHTS } from './classification';
-import { buildLattice, type Edge, type LatticeNode, MAX_PHRASE_TOKEN_COUNT } from './lattice';
-import { createPhrase, type Phrase } from './matching';
+import { buildLattice, type Edge, type LatticeNode } from './lattice';
+import { createPhrase, extendPhrase, MAX_PHRASE_TOKEN_COUNT, type Phrase } from './phrase';
 import type { WordStatus } from './scoring.types';
 import type { Segment } from './transcript';
 
@@ -36,9 +36,7 @@ const UNREACHABLE_CELL: Cell = { cost: Infinity, previous: null, pair: null };
  * An omitted token or an extra segment is in no pair.
  */
 export function alignTokens(expectedTokens: string[], segments: Segment[]): AlignedPair[] {
-  const phrasesByTokenCount = Array.from({ length: expectedTokens.length + 1 }, (_, tokenCount) =>
-    createPhrasesEndingAt(expectedTokens, tokenCount),
-  );
+  const phrasesByTokenCount = listPhrasesByEndIndex(expectedTokens);
 
   // table[nodeIndex][tokenCount]
   const table: Cell[][] = [];
@@ -49,8 +47,9 @@ export function alignTokens(expectedTokens: string[], segments: Segment[]): Alig
       const isOrigin = table.length === 0 && tokenCount === 0;
       const omission = extendCell(row[tokenCount - 1], MISSED_TOKEN_COST);
       const insertion = skipSegment(table, node, tokenCount);
-      const pairing = findCheapestPairing(table, node, tokenCount, expectedPhrases);
-      cell = isOrigin ? START_CELL : getCheaperCell(getCheaperCell(omission, pairing), insertion);
+      const unpaired = isOrigin ? START_CELL : getCheaperCell(omission, insertion);
+      cell =
+        findCheaperPairing(unpaired.cost, table, node, tokenCount, expectedPhrases) ?? unpaired;
       row.push(cell);
     });
     table.push(row);
@@ -58,10 +57,16 @@ export function alignTokens(expectedTokens: string[], segments: Segment[]): Alig
   return collectPairs(cell);
 }
 
-function createPhrasesEndingAt(tokens: string[], endIndex: number): Phrase[] {
-  return Array.from({ length: Math.min(endIndex, MAX_PHRASE_TOKEN_COUNT) }, (_, index) =>
-    createPhrase(tokens.slice(endIndex - index - 1, endIndex)),
-  );
+/** Entry n holds the phrases that end with the nth token, so entry 0 is empty. */
+function listPhrasesByEndIndex(tokens: string[]): Phrase[][] {
+  const phraseLists: Phrase[][] = [[]];
+  tokens.map(createPhrase).forEach((tokenPhrase, index) => {
+    const longerPhrases = (phraseLists[index] ?? [])
+      .filter((phrase) => phrase.tokens.length < MAX_PHRASE_TOKEN_COUNT)
+      .map((phrase) => extendPhrase(phrase, tokenPhrase));
+    phraseLists.push([tokenPhrase, ...longerPhrases]);
+  });
+  return phraseLists;
 }
 
 /** Only a whole segment can be extra. Otherwise "22" would pass for "deux" after an extra "vingt". */
@@ -70,25 +75,27 @@ function skipSegment(table: Cell[][], node: LatticeNode, tokenCount: number): Ce
   return extendCell(table[node.segmentStartNodeIndex]?.[tokenCount], EXTRA_SEGMENT_COST);
 }
 
-function findCheapestPairing(
+/** Returns the cheapest alignment that ends in a pair, or null if none costs less than `costLimit`. */
+function findCheaperPairing(
+  costLimit: number,
   table: Cell[][],
   node: LatticeNode,
   tokenCount: number,
   expectedPhrases: Phrase[],
-): Cell {
-  let cheapest = UNREACHABLE_CELL;
+): Cell | null {
+  let cheapest: Cell | null = null;
+  let lowestCost = costLimit;
   for (const expected of expectedPhrases) {
     const startTokenIndex = tokenCount - expected.tokens.length;
     for (const heard of node.incomingEdges) {
-      const previous = table[heard.startNodeIndex]?.[startTokenIndex] ?? UNREACHABLE_CELL;
+      const previous = table[heard.startNodeIndex]?.[startTokenIndex];
+      if (!previous || previous.cost >= lowestCost) continue;
       const status = classifyPhrase(expected, heard.phrase, heard.confidence);
       const cost = previous.cost + getPairCost(expected, heard, status);
-      if (cost < cheapest.cost) {
-        cheapest = {
-          cost,
-          previous,
-          pair: { startTokenIndex, endTokenIndex: tokenCount, heard, status },
-        };
+      if (cost < lowestCost) {
+        lowestCost = cost;
+        const pair = { startTokenIndex, endTokenIndex: tokenCount, heard, status };
+        cheapest = { cost, previous, pair };
       }
     }
   }
@@ -98,7 +105,9 @@ function findCheapestPairing(
 function getPairCost(expected: Phrase, heard: Edge, status: WordStatus): number {
   const tokenCount = expected.tokens.length;
   // A substitution replaces one expected token with tokens of one segment.
-  if (status === 'missed' && (tokenCount > 1 || heard.segments.length > 1)) return Infinity;
+  const isSubstitution =
+    tokenCount === 1 && heard.segments[0] === heard.segments[heard.segments.length - 1];
+  if (status === 'missed' && !isSubstitution) return Infinity;
   if (tokenCount > 1 && overlapsAdjacentWord(expected, heard)) return Infinity;
 
   let cost = tokenCount * (1 - STATUS_WEIGHTS[status]) * MISSED_TOKEN_COST;

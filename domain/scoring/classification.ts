@@ -1,4 +1,5 @@
-import { isMatch, isNearMatch, type Phrase } from './matching';
+import { isMatch, isNearMatch } from './matching';
+import type { Phrase } from './phrase';
 import type { WordScore, WordStatus } from './scoring.types';
 
 const MIN_GOOD_CONFIDENCE = 0.6;

@@ -1,14 +1,12 @@
 import { getLowerConfidence } from './classification';
-import { createPhrase, type Phrase } from './matching';
+import { createPhrase, extendPhrase, MAX_PHRASE_TOKEN_COUNT, type Phrase } from './phrase';
 import type { Segment } from './transcript';
-
-/** The most tokens that are compared as one phrase, on either side. */
-export const MAX_PHRASE_TOKEN_COUNT = 3;
 
 /** Consecutive tokens that the learner may have said. */
 export interface Edge {
   startNodeIndex: number;
   phrase: Phrase;
+  /** The segment of each token. */
   segments: Segment[];
   /** The lowest confidence among `segments`. */
   confidence: number | null;
@@ -33,19 +31,39 @@ export function buildLattice(segments: Segment[]): LatticeNode[] {
   const nodes: LatticeNode[] = [{ incomingEdges: [], segmentStartNodeIndex: null }];
   segments.forEach(({ spokenForms }, segmentIndex) => {
     const segmentStartNodeIndex = nodes.length - 1;
-    const finalEdges: Edge[] = [];
-    for (const tokens of spokenForms) {
-      tokens.forEach((token, index) => {
-        const startNodeIndex = index === 0 ? segmentStartNodeIndex : nodes.length - 1;
-        const tokenEdge = createTokenEdge(startNodeIndex, token, segments, segmentIndex);
-        const edges = [tokenEdge, ...createLongerEdges(nodes, tokenEdge)];
-        if (index === tokens.length - 1) finalEdges.push(...edges);
-        else nodes.push({ incomingEdges: edges, segmentStartNodeIndex: null });
-      });
-    }
-    nodes.push({ incomingEdges: finalEdges, segmentStartNodeIndex });
+    const incomingEdges = addPaths(nodes, spokenForms, (startNodeIndex, token) => {
+      const tokenEdge = createTokenEdge(startNodeIndex, token, segments, segmentIndex);
+      return [tokenEdge, ...createLongerEdges(nodes, tokenEdge)];
+    });
+    nodes.push({ incomingEdges, segmentStartNodeIndex });
   });
   return nodes;
+}
+
+/**
+ * Adds a path for each of `tokenLists` after the last node, and returns the edges that end them.
+ * Lists that start with the same tokens share those nodes.
+ */
+function addPaths(
+  nodes: LatticeNode[],
+  tokenLists: string[][],
+  createEdges: (startNodeIndex: number, token: string) => Edge[],
+): Edge[] {
+  const startNodeIndex = nodes.length - 1;
+  const finalEdges: Edge[] = [];
+  for (const firstToken of new Set(tokenLists.map(([token = '']) => token))) {
+    const edges = createEdges(startNodeIndex, firstToken);
+    const branches = tokenLists.filter((tokens) => tokens[0] === firstToken);
+    const suffixes = branches
+      .filter((tokens) => tokens.length > 1)
+      .map((tokens) => tokens.slice(1));
+    if (suffixes.length < branches.length) finalEdges.push(...edges);
+    if (suffixes.length > 0) {
+      nodes.push({ incomingEdges: edges, segmentStartNodeIndex: null });
+      finalEdges.push(...addPaths(nodes, suffixes, createEdges));
+    }
+  }
+  return finalEdges;
 }
 
 function createTokenEdge(
@@ -57,7 +75,7 @@ function createTokenEdge(
   const segments = allSegments.slice(segmentIndex, segmentIndex + 1);
   return {
     startNodeIndex,
-    phrase: createPhrase([token]),
+    phrase: createPhrase(token),
     segments,
     confidence: allSegments[segmentIndex]?.confidence ?? null,
     precedingText: allSegments[segmentIndex - 1]?.text ?? null,
@@ -71,8 +89,8 @@ function createLongerEdges(nodes: LatticeNode[], lastEdge: Edge): Edge[] {
     .filter(({ phrase }) => phrase.tokens.length < MAX_PHRASE_TOKEN_COUNT)
     .map((firstEdge) => ({
       startNodeIndex: firstEdge.startNodeIndex,
-      phrase: createPhrase([...firstEdge.phrase.tokens, ...lastEdge.phrase.tokens]),
-      segments: [...new Set([...firstEdge.segments, ...lastEdge.segments])],
+      phrase: extendPhrase(firstEdge.phrase, lastEdge.phrase),
+      segments: firstEdge.segments.concat(lastEdge.segments),
       confidence: getLowerConfidence(firstEdge.confidence, lastEdge.confidence),
       precedingText: firstEdge.precedingText,
       followingText: lastEdge.followingText,

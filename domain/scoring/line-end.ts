@@ -1,6 +1,5 @@
 import { classifyPhrase } from './classification';
-import { createPhrase } from './matching';
-import { tokenize } from './normalization';
+import { createPhrase } from './phrase';
 import { scoreLine } from './score-line';
 import type { HeardWord, WordScore } from './scoring.types';
 
@@ -32,10 +31,13 @@ function hasJumpedAhead(earlierScores: WordScore[]): boolean {
  * just before it are matched too. `earlierScores` runs backwards.
  */
 function mayBeEarlierOccurrence(lastScore: WordScore, earlierScores: WordScore[]): boolean {
-  const heardPhrase = createPhrase(tokenize(lastScore.heard ?? ''));
-  const occurrences = earlierScores.filter(
-    ({ expected }) => classifyPhrase(createPhrase([expected]), heardPhrase, null) !== 'missed',
+  const occurrences = earlierScores.filter(({ expected }) =>
+    isConfusable(expected, lastScore.expected),
   );
   if (occurrences.length === 0) return false;
   return [earlierScores[0], ...occurrences].some((score) => score?.status === 'missed');
+}
+
+function isConfusable(heardToken: string, expectedToken: string): boolean {
+  return classifyPhrase(createPhrase(expectedToken), createPhrase(heardToken), null) !== 'missed';
 }

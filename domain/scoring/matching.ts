@@ -1,27 +1,6 @@
-import { removeAccents, removeSilentAccents } from './normalization';
-import { getPronunciations } from './pronunciation';
+import type { Phrase } from './phrase';
 
 const MIN_NEAR_MATCH_LETTER_COUNT = 5;
-
-/** One or more consecutive tokens, with the keys by which they are compared. */
-export interface Phrase {
-  tokens: string[];
-  /** The tokens written as one word: "weekend", "quelle" for "qu'elle". */
-  spelling: string;
-  unaccentedSpelling: string;
-  pronunciations: string[];
-}
-
-export function createPhrase(tokens: string[]): Phrase {
-  // A final apostrophe stays, so that "de s'" is not spelled like "des".
-  const spelling = removeSilentAccents(tokens.join('').replace(/'(?!$)/g, ''));
-  return {
-    tokens,
-    spelling,
-    unaccentedSpelling: removeAccents(spelling),
-    pronunciations: getPronunciations(tokens),
-  };
-}
 
 /** Whether `heard` is `expected` in the same spelling, without its accents, or as a homophone. */
 export function isMatch(expected: Phrase, heard: Phrase): boolean {

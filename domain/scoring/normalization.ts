@@ -4,8 +4,9 @@ const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200d\u2060\ufeff]/g;
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 
 /** In normalized text: a word that holds an apostrophe, an elided form, letters, or digits. */
-export const TOKEN_PATTERN =
-  /(?:aujourd'hui|quelqu'une?)(?!\p{L})|(?:[cçdjlmnst]|\p{L}*qu)'|\p{L}+|\d+/gu;
+export const TOKEN_PATTERN_SOURCE =
+  "(?:aujourd'hui|quelqu'une?)(?!\\p{L})|(?:[cçdjlmnst]|\\p{L}*qu)'|\\p{L}+|\\d+";
+const TOKEN_PATTERN = new RegExp(TOKEN_PATTERN_SOURCE, 'gu');
 
 /** Lowercases `text` and gives each typographic variant one spelling. Accents are kept. */
 export function normalizeText(text: string): string {

@@ -5,6 +5,7 @@ import { toCardinal, toOrdinal } from 'n2words/fr-FR';
 /** A longer digit sequence is a code, not a quantity. */
 const MAX_CARDINAL_DIGIT_COUNT = 15;
 const MIN_CODE_DIGIT_COUNT = 3;
+const POSTCODE_DIGIT_COUNT = 5;
 
 const FRACTION_NAMES = new Map([
   ['1/2', ['un demi', 'une demi', 'une demie', 'demi', 'demie', 'et demi', 'et demie']],
@@ -24,7 +25,7 @@ export function spellDigitGroup(digits: string): string {
 export function spellInteger(text: string): string[] {
   const groups = text.split(/[ .]/);
   const digits = groups.join('');
-  if (digits.length > MAX_CARDINAL_DIGIT_COUNT) return [groups.map(spellDigitGroup).join(' ')];
+  if (digits.length > MAX_CARDINAL_DIGIT_COUNT) return [spellEachDigit(digits)];
   return [
     ...spellCardinal(Number(digits)),
     ...(groups.length === 1 ? spellCode(digits) : spellAdjacentNumbers(groups)),
@@ -92,12 +93,15 @@ function spellEachDigit(digits: string): string {
   return Array.from(digits, (digit) => toCardinal(digit)).join(' ');
 }
 
-/** Phone, flight and room numbers are said digit by digit or in pairs. */
+/** Phone numbers, room numbers and postcodes are said digit by digit or in groups. */
 function spellCode(digits: string): string[] {
   const forms = [spellDigitGroup(digits)];
   if (digits.length >= MIN_CODE_DIGIT_COUNT) forms.push(spellEachDigit(digits));
   if (digits.length % 2 === 0) {
     forms.push((digits.match(/\d\d/g) ?? []).map(spellDigitGroup).join(' '));
+  }
+  if (digits.length === POSTCODE_DIGIT_COUNT) {
+    forms.push([digits.slice(0, 2), digits.slice(2)].map(spellDigitGroup).join(' '));
   }
   return forms;
 }

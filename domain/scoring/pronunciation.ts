@@ -1,26 +1,12 @@
-import homophoneTable from '../../assets/homophones.json';
 import { ELIDED_FORMS } from './elided-forms';
 import type { HomophoneTable } from './scoring.types';
+import homophoneTable from '../../assets/homophones.json';
 
 // Built on first use, so that the app's launch does not pay for it.
 let pronunciationsByToken: Map<string, string[]> | undefined;
 
-/** Returns each way that `tokens` sound in sequence, or none if a token is not in the table. */
-export function getPronunciations(tokens: string[]): string[] {
-  return tokens
-    .filter((token, index) => !isInaudibleNegation(token, tokens[index - 1]))
-    .map(getTokenPronunciations)
-    .reduce((prefixes, endings) =>
-      prefixes.flatMap((prefix) => endings.map((ending) => prefix + ending)),
-    );
-}
-
-/** The liaison of "on" already sounds an n, so "on n'a" and "on a" are homophones. */
-function isInaudibleNegation(token: string, previousToken: string | undefined): boolean {
-  return token === "n'" && previousToken === 'on';
-}
-
-function getTokenPronunciations(token: string): string[] {
+/** Returns the pronunciation keys of `token`, or none when the table does not hold it. */
+export function getPronunciations(token: string): string[] {
   pronunciationsByToken ??= indexByToken([homophoneTable, ELIDED_FORMS]);
   return pronunciationsByToken.get(token) ?? [];
 }

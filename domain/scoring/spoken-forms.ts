@@ -1,7 +1,7 @@
 import { ABBREVIATIONS, spellAbbreviation, UNIT_ABBREVIATIONS } from './abbreviations';
 import { spellAmount } from './amounts';
 import { MONTH_NAMES, spellDate, spellTime } from './dates-and-times';
-import { splitTokens, TOKEN_PATTERN } from './normalization';
+import { splitTokens, TOKEN_PATTERN_SOURCE } from './normalization';
 import {
   spellCardinal,
   spellDecimal,
@@ -24,14 +24,17 @@ interface Rule {
   spell: (...groups: string[]) => string[];
 }
 
+/** More than a line holds. Only an absurdly long digit sequence exceeds it. */
+const MAX_SPOKEN_TOKEN_COUNT = 40;
+
 const WORD_END = "(?![\\p{L}'])";
-const INTEGER = '([1-9]\\d{0,2}(?:[ .]\\d{3}(?!\\d))+|\\d+)';
+const INTEGER = '([1-9]\\d{0,2}(?:[ .]\\d{3}(?!\\d)){1,4}|\\d+)';
 /** A full stop before exactly three digits separates thousands. */
 const FRACTION = '(?:,|\\.(?!\\d{3}(?!\\d)))(\\d+)';
 const UNIT_WORD =
   '(?:euro|dollar|million|milliard|kilo|kilomètre|mètre|litre|degré|heure|jour|an)s?';
 const UNIT = `(${UNIT_WORD}${WORD_END}|${createAlternation(UNIT_ABBREVIATIONS)})`;
-const ORDINAL_SUFFIX = `((?:i?[eèé]me|i?[eè]re|i?er|re|n?de?|[eè])s?)${WORD_END}`;
+const ORDINAL_SUFFIX = `((?: ?i?[eèé]me| ?i?[eè]re| ?i?er|re|n?de?|[eè])s?)${WORD_END}`;
 /** 1–39, which covers centuries, districts and monarchs. */
 const ROMAN_NUMERAL = '(?=[ivx])(x{0,3})(ix|iv|v?i{0,3})';
 const ROMAN_UNITS = ['', 'i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix'];
@@ -43,7 +46,7 @@ const RULES: Rule[] = [
     spellDate(Number(day), Number(month), Number(year)),
   ),
   // 06.12.34.56.78
-  createRule('(\\d\\d(?:\\.\\d\\d(?!\\d)){2,})', (groups) => [
+  createRule('(\\d\\d(?:\\.\\d\\d(?!\\d)){2,6})', (groups) => [
     groups.split('.').map(spellDigitGroup).join(' '),
   ]),
   // 3/4, 14/07
@@ -63,6 +66,10 @@ const RULES: Rule[] = [
   ),
   // 1 mai
   createRule(`0?1(?= (?:${createAlternation(MONTH_NAMES)}))`, () => ['premier', 'un']),
+  // 2,5 k
+  createRule(`(\\d{1,3})[,.](\\d{1,3}) ?k${WORD_END}`, (thousands, fractionDigits) =>
+    spellCardinal(Number(thousands + fractionDigits.padEnd(3, '0'))),
+  ),
   // 12,50 €, 1,5 kg
   createRule(`${INTEGER}${FRACTION} ?${UNIT}`, spellAmount),
   // $12, €12.50, but not the end of 12€50
@@ -88,7 +95,7 @@ const RULES: Rule[] = [
     spellCardinal(parseRomanNumeral(tens, units)),
   ),
   // Any other word is said as it is written.
-  createRule(TOKEN_PATTERN.source, () => []),
+  createRule(TOKEN_PATTERN_SOURCE, () => []),
 ];
 
 /** Returns the form that starts at `offset`, or null at a space or punctuation. */
@@ -98,8 +105,10 @@ export function readWrittenForm(normalizedText: string, offset: number): Written
     const match = pattern.exec(normalizedText);
     if (match) {
       const [text, ...groups] = match;
-      const spokenForms = [...new Set([...spell(...groups), text])].map(splitTokens);
-      return { text, spokenForms: spokenForms.filter((tokens) => tokens.length > 0) };
+      const spokenForms = [...new Set([...spell(...groups), text])]
+        .map(splitTokens)
+        .filter(({ length }) => length > 0 && length <= MAX_SPOKEN_TOKEN_COUNT);
+      return { text, spokenForms };
     }
   }
   return null;

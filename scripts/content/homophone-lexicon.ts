@@ -10,6 +10,7 @@ const HETERONYMS: Record<string, string[]> = {
   bus: ['by', 'bys'],
   dix: ['di', 'dis'],
   fils: ['fil', 'fis'],
+  legs: ['le', 'leɡ'],
   os: ['o', 'ɔs'],
   sens: ['sã', 'sãs'],
   six: ['si', 'sis'],
@@ -17,13 +18,17 @@ const HETERONYMS: Record<string, string[]> = {
   vis: ['vi', 'vis'],
 };
 
-/** Common words that eSpeak NG misreads in isolation. */
+/** Words that eSpeak NG misreads in isolation. */
 const CORRECTIONS: Record<string, string[]> = {
   do: ['do'],
   laid: ['le'],
   porc: ['pɔʁ'],
+  seing: ['sẽ'],
+  sied: ['sje'],
   soûl: ['su'],
   surf: ['sœʁf'],
+  vainc: ['vẽ'],
+  vécut: ['veky'],
   y: ['i'],
 };
 

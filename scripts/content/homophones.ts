@@ -8,7 +8,7 @@ import { buildLexicon } from './homophone-lexicon';
 import { selectHomophones } from './homophone-selection';
 
 /** A recognizer sometimes writes a letter for the word that sounds like its name: "L" for "elle". */
-const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
+const LETTERS = [...'abcdefghijklmnopqrstuvwxyzô'];
 
 /** Builds the content of assets/homophones.json. Requires `espeak-ng` on the PATH. */
 export async function buildHomophoneTable(userLineTexts: string[]): Promise<HomophoneTable> {
@@ -20,8 +20,8 @@ export async function buildHomophoneTable(userLineTexts: string[]): Promise<Homo
     ...dictionaryWords.map(toReformedSpelling),
     ...LETTERS,
     ...lineWords,
-    // The dictionary lacks the plurals of names and of nouns made from verbs: "savoirs".
-    ...lineWords.filter((word) => /..[^sxz]$/.test(word)).map((word) => `${word}s`),
+    // The dictionary lacks the plurals of infinitives that are also nouns: "savoirs", "dires".
+    ...lineWords.filter((word) => /(?:voir|dire)$/.test(word)).map((word) => `${word}s`),
   ]);
   const lexicon = buildLexicon(await transcribeWords([...words]));
   return selectHomophones(tokenizedLines, lexicon);
