@@ -46,7 +46,7 @@ export function reducePractice(state: PracticeState, event: PracticeEvent): Prac
 
   switch (event.type) {
     case 'playRequested':
-      return isRunning(state) ? state : startTurn(resetSilentCount(state), state.lineIndex);
+      return isRunning(state) ? state : startTurn(state, state.lineIndex);
     case 'pauseRequested':
       return { ...state, phase: 'paused', isAdvanceRequested: false, partialWords: [] };
     case 'nextRequested':
@@ -60,7 +60,7 @@ export function reducePractice(state: PracticeState, event: PracticeEvent): Prac
     case 'loopToggled':
       return toggleLoop(state);
     case 'optionsChanged':
-      return { ...state, options: clampOptions({ ...state.options, ...event.changes }) };
+      return changeOptions(state, event.changes);
     case 'positionChanged':
       return updateSpokenWords(state, event.positionMs);
     case 'captureChecked':
@@ -94,6 +94,7 @@ function startTurn(state: PracticeState, lineIndex: number): PracticeState {
     spokenWordCount: 0,
     partialWords: [],
     result: null,
+    consecutiveSilentCount: state.phase === 'paused' ? 0 : state.consecutiveSilentCount,
   };
 }
 
@@ -102,13 +103,14 @@ function advanceLine(state: PracticeState): PracticeState {
   return startTurn(state, state.lineIndex + 1);
 }
 
-function resetSilentCount(state: PracticeState): PracticeState {
-  return { ...state, consecutiveSilentCount: 0 };
+function changeOptions(state: PracticeState, changes: Partial<PracticeOptions>): PracticeState {
+  const options = clampOptions({ ...state.options, ...changes });
+  return { ...state, options, isLooping: state.isLooping && options.advance === 'manual' };
 }
 
 function toggleLoop(state: PracticeState): PracticeState {
   if (state.options.advance === 'auto') return state;
-  const toggledState = { ...resetSilentCount(state), isLooping: !state.isLooping };
+  const toggledState = { ...state, isLooping: !state.isLooping, consecutiveSilentCount: 0 };
   const startsRepeating = state.phase === 'waiting' && shouldRepeat(toggledState);
   return startsRepeating ? startTurn(toggledState, state.lineIndex) : toggledState;
 }
@@ -141,7 +143,8 @@ function finishTurn(previousState: PracticeState, result: TurnResult): PracticeS
 }
 
 function recordResult(state: PracticeState, result: TurnResult): PracticeState {
-  if (!shouldStore(state, result)) return { ...state, result };
+  if (!isAttempt(result)) return { ...state, result };
+  if (!shouldStore(state, result)) return state;
   return {
     ...state,
     result,

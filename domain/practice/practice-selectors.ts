@@ -37,7 +37,14 @@ export function isSilent(result: TurnResult): boolean {
   return result.kind === 'scored' && result.heardWords.length === 0;
 }
 
+/** Whether the microphone was open for a score and no word arrived. */
+function hasCapturedNoWords(state: PracticeState, result: AttemptResult): boolean {
+  if (result.kind === 'scored') return isSilent(result);
+  const hasFailedAfterOpening = state.captureProblem === null && result.problem !== null;
+  return hasFailedAfterOpening && state.partialWords.length === 0;
+}
+
 /** A turn that Next ended before any word was heard is discarded rather than scored 0. */
 export function shouldStore(state: PracticeState, result: TurnResult): result is AttemptResult {
-  return isAttempt(result) && !(state.isAdvanceRequested && isSilent(result));
+  return isAttempt(result) && !(state.isAdvanceRequested && hasCapturedNoWords(state, result));
 }

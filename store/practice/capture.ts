@@ -23,19 +23,23 @@ interface Capture {
 export async function startCapture(turn: Turn, windowMs: number): Promise<Capture> {
   if (!turn.isFeedbackEnabled) return createClosedCapture(null);
 
-  const { recognizer, audioEnvironment } = turn.services;
-  const startProblem = await recognizer
+  const startProblem = await turn.services.recognizer
     .start(windowMs + WINDOW_MARGIN_MS)
     .then(() => null, getCaptureProblem);
   throwIfCancelled(turn);
 
-  // On the loudspeaker the microphone hears the model voice, so a silent learner would score 100.
-  const hearsModelVoice = turn.options.mode === 'simultaneous' && !audioEnvironment.hasHeadphones();
-  const problem = startProblem ?? (hearsModelVoice ? 'loudspeaker' : null);
+  const problem = startProblem ?? getRouteProblem(turn);
   turn.dispatch({ type: 'captureChecked', problem });
 
   if (startProblem) return createClosedCapture(startProblem);
-  return { isOpen: true, finish: () => stopCapture(turn, problem) };
+  // The route is read again because selecting another output is not an unplug event.
+  return { isOpen: true, finish: () => stopCapture(turn, problem ?? getRouteProblem(turn)) };
+}
+
+/** On the loudspeaker the microphone hears the model voice, so a silent learner would score 100. */
+function getRouteProblem({ options, services }: Turn): CaptureProblem | null {
+  if (options.mode === 'delayed' || services.audioEnvironment.hasHeadphones()) return null;
+  return 'loudspeaker';
 }
 
 function createClosedCapture(problem: CaptureProblem | null): Capture {

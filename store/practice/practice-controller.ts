@@ -9,7 +9,7 @@ import {
   isRunning,
   shouldStore,
 } from '@/domain/practice/practice-selectors';
-import type { AttemptResult, PracticeEvent, PracticeState } from '@/domain/practice/practice.types';
+import type { PracticeEvent, PracticeState, TurnResult } from '@/domain/practice/practice.types';
 import type { AppRuntime } from '@/store/app-runtime';
 import { verifyScenarioAudio } from '@/store/scenario-audio';
 
@@ -56,9 +56,7 @@ export function createPracticeController(
     store.setState(state);
 
     stopwatch.setRunning(state.phase !== 'paused' && !hasEnded(state));
-    if (event.type === 'turnFinished' && shouldStore(previousState, event.result)) {
-      saveAttempt(previousState, event.result);
-    }
+    if (event.type === 'turnFinished') saveResult(previousState, event.result);
 
     const isNewTurn = state.turnId !== previousState.turnId;
     if (isNewTurn || !isRunning(state)) cancelTurn();
@@ -83,7 +81,9 @@ export function createPracticeController(
     runningTurn = null;
   }
 
-  function saveAttempt(state: PracticeState, result: AttemptResult): void {
+  function saveResult(state: PracticeState, result: TurnResult): void {
+    if (result.kind === 'skipped') void verifyScenarioAudio(runtime, plan.scenarioId);
+    if (!shouldStore(state, result)) return;
     writer.saveAttempt(state, result, stopwatch.getElapsedMs()).then(
       () => dispatch({ type: 'saveSettled', hasFailed: false }),
       () => dispatch({ type: 'saveSettled', hasFailed: true }),
@@ -91,12 +91,10 @@ export function createPracticeController(
   }
 
   async function saveEnd(state: PracticeState): Promise<SessionOutcome> {
-    try {
-      if ((await writer.saveEnd(state, stopwatch.getElapsedMs())) === 'saved') return 'saved';
-      return state.attemptCount === 0 ? 'empty' : 'unsaved';
-    } catch {
-      return 'unsaved';
-    }
+    const writeResult = await writer.saveEnd(state, stopwatch.getElapsedMs()).catch(() => null);
+    if (writeResult === 'saved') return 'saved';
+    // Without attempts a failed write loses nothing: recovery deletes the session later.
+    return state.attemptCount === 0 && !plan.resume ? 'empty' : 'unsaved';
   }
 
   function start(): () => void {

@@ -10,8 +10,6 @@ import { waitForTimeout } from '@/utils/waitForTimeout';
 
 import type { Turn } from './turn';
 
-const POLL_INTERVAL_MS = 100;
-
 /** Runs the countdown, then extends it so that the learner is not cut off mid-sentence. */
 export async function waitForResponse(turn: Turn, isCapturing: boolean): Promise<void> {
   turn.dispatch({ type: 'windowOpened' });
@@ -22,20 +20,28 @@ export async function waitForResponse(turn: Turn, isCapturing: boolean): Promise
 
 /** Waits for the line's last word, for silence or for the extension limit. */
 async function waitForLineEnd(turn: Turn): Promise<void> {
-  const { line, options, windowSignal, getPartialWords, dispatch } = turn;
-  const isLineFinished = (): boolean => hasReachedLineEnd(line.text, getPartialWords());
-  if (isLineFinished()) return;
-  dispatch({ type: 'windowExtended' });
+  const { services, line, options, windowSignal } = turn;
+  let previousWords = turn.getPartialWords();
+  if (hasReachedLineEnd(line.text, previousWords)) return;
 
-  let remainingMs = getExtensionLimitMs(line, options);
-  let silentMs = 0;
-  while (remainingMs > 0 && silentMs < SILENCE_TIMEOUT_MS) {
-    const previousWords = getPartialWords();
-    await waitForTimeout(Math.min(POLL_INTERVAL_MS, remainingMs), windowSignal);
-    if (windowSignal.aborted || isLineFinished()) return;
-    remainingMs -= POLL_INTERVAL_MS;
-    silentMs = hasNewWord(previousWords, getPartialWords()) ? 0 : silentMs + POLL_INTERVAL_MS;
-  }
+  const extensionController = new AbortController();
+  const endExtension = (): void => extensionController.abort();
+  windowSignal.addEventListener('abort', endExtension);
+  let silenceTimer = setTimeout(endExtension, SILENCE_TIMEOUT_MS);
+  const unsubscribe = services.recognizer.onPartial((words) => {
+    if (hasNewWord(previousWords, words)) {
+      clearTimeout(silenceTimer);
+      silenceTimer = setTimeout(endExtension, SILENCE_TIMEOUT_MS);
+    }
+    previousWords = words;
+    if (hasReachedLineEnd(line.text, words)) endExtension();
+  });
+
+  turn.dispatch({ type: 'windowExtended' });
+  await waitForTimeout(getExtensionLimitMs(line, options), extensionController.signal);
+  unsubscribe();
+  clearTimeout(silenceTimer);
+  windowSignal.removeEventListener('abort', endExtension);
 }
 
 function hasNewWord(previousWords: HeardWord[], words: HeardWord[]): boolean {

@@ -1,0 +1,175 @@
+import * as fc from 'fast-check';
+
+import { getCurrentLine, isAttempt, isRunning } from '@/domain/practice/practice-selectors';
+import type { PracticeEvent } from '@/domain/practice/practice.types';
+import { createFakeServices, type FakeServices } from '@/test/fakes';
+import type { CaptureScript } from '@/test/fakes/capture.fake';
+import { type PracticeHarness, startPractice } from '@/test/fakes/practice-harness';
+
+const RUN_PARAMETERS = { seed: 1789, numRuns: 40 };
+/** Longer than any turn with its gap. */
+const TURN_TIMEOUT_MS = 30_000;
+
+interface Simulation extends FakeServices {
+  practice: PracticeHarness;
+  areWritesFailing: boolean;
+  /** The line id of each turn that finished while the disk was writable, by `turnId`. */
+  expectedLineIds: Map<number, string>;
+}
+
+const FAULTS = {
+  call: ({ audioEnvironment }) => audioEnvironment.emitInterruption('call'),
+  unplug: ({ audioEnvironment }) => audioEnvironment.emitInterruption('unplug'),
+  backgrounding: ({ practice }) => practice.dispatch({ type: 'pauseRequested' }),
+  microphoneLoss: ({ recognizer }) => recognizer.emitInterruption(),
+  clipInterruption: ({ audioPlayer }) => audioPlayer.endClip('interrupted'),
+  clipFailure: ({ audioPlayer }) => audioPlayer.endClip('failed'),
+  corruptClip: ({ audioAssets, practice }) =>
+    audioAssets.setCorrupt(getCurrentLine(practice.getState())),
+  latePartial: ({ recognizer }) => recognizer.emitPartial([{ w: 'café', confidence: null }]),
+  latePosition: ({ audioPlayer }) => audioPlayer.requests.at(-2)?.onPosition?.(900),
+  diskToggle(simulation) {
+    simulation.areWritesFailing = !simulation.areWritesFailing;
+    simulation.databaseDriver.setWritesFailing(simulation.areWritesFailing);
+  },
+} satisfies Record<string, (simulation: Simulation) => void>;
+
+type FaultName = keyof typeof FAULTS;
+
+type Step =
+  | { event: PracticeEvent }
+  | { fault: FaultName }
+  | { script: Partial<CaptureScript> }
+  | { waitMs: number };
+
+const optionsArbitrary = fc.record({
+  mode: fc.constantFrom('delayed', 'simultaneous'),
+  advance: fc.constantFrom('auto', 'manual'),
+  speed: fc.constantFrom(0, 1, 1.5, 9),
+  delaySec: fc.constantFrom(-1, 0.5, 1, 3),
+});
+
+const errorArbitrary = fc.constantFrom(null, null, null, null, 'denied', 'busy', 'failed');
+
+const scriptArbitrary = fc.record({
+  transcript: fc.constantFrom(null, '', 'je voudrais'),
+  startLatencyMs: fc.constantFrom(0, 600),
+  stopLatencyMs: fc.constantFrom(0, 600),
+  startError: errorArbitrary,
+  stopError: errorArbitrary,
+});
+
+const eventArbitrary = fc.oneof(
+  fc.constant({ type: 'playRequested' }),
+  fc.constant({ type: 'nextRequested' }),
+  fc.record({ type: fc.constantFrom('pauseRequested', 'previousRequested', 'loopToggled') }),
+  fc.record({ type: fc.constant('optionsChanged'), changes: optionsArbitrary }),
+);
+
+const faultArbitrary = fc.constantFrom(...(Object.keys(FAULTS) as FaultName[]));
+
+const stepsArbitrary = fc.array<Step>(
+  fc.oneof(
+    { weight: 4, arbitrary: fc.record({ waitMs: fc.constantFrom(0, 100, 700, 1500, 3000) }) },
+    { weight: 4, arbitrary: fc.record({ event: eventArbitrary }) },
+    { weight: 2, arbitrary: fc.record({ fault: faultArbitrary }) },
+    { weight: 1, arbitrary: fc.record({ script: scriptArbitrary }) },
+  ),
+  { maxLength: 80, size: 'max' },
+);
+
+async function runSteps(simulation: Simulation, steps: Step[]) {
+  for (const step of steps) {
+    if ('event' in step) simulation.practice.dispatch(step.event);
+    else if ('fault' in step) FAULTS[step.fault](simulation);
+    else if ('script' in step) simulation.recognizer.setScript(step.script);
+    else await jest.advanceTimersByTimeAsync(step.waitMs);
+  }
+  await jest.advanceTimersByTimeAsync(0);
+}
+
+function trackFinishedTurns(simulation: Simulation) {
+  simulation.practice.store.subscribe((state, previousState) => {
+    const hasNewResult = isAttempt(state.result) && state.result !== previousState.result;
+    // A turn that Next ends is counted without publishing its result.
+    const hasFinished = hasNewResult || state.attemptCount > previousState.attemptCount;
+    if (!hasFinished || simulation.areWritesFailing) return;
+    simulation.expectedLineIds.set(previousState.turnId, getCurrentLine(previousState).id);
+  });
+}
+
+/** Calls `checkInvariant` after each of `numRuns` random sequences of steps. */
+function assertAfterSteps(
+  checkInvariant: (simulation: Simulation, steps: Step[]) => Promise<void>,
+) {
+  const property = fc.asyncProperty(optionsArbitrary, stepsArbitrary, async (options, steps) => {
+    jest.clearAllTimers();
+    const services = createFakeServices();
+    const practice = await startPractice(services, { ...options, lines: 'all' });
+    const simulation = {
+      ...services,
+      practice,
+      areWritesFailing: false,
+      expectedLineIds: new Map(),
+    };
+    trackFinishedTurns(simulation);
+
+    await runSteps(simulation, steps);
+
+    await checkInvariant(simulation, steps).finally(practice.runtime.database.close);
+  });
+  return fc.assert(property, RUN_PARAMETERS);
+}
+
+jest.useFakeTimers();
+
+it('never has two clips or two captures active', () =>
+  assertAfterSteps(async ({ audioPlayer, recognizer }) => {
+    expect([audioPlayer.overlapCount, recognizer.overlapCount]).toEqual([0, 0]);
+  }));
+
+it('neither plays nor listens after exit, whatever follows', () =>
+  assertAfterSteps(async (simulation, steps) => {
+    const { practice, audioPlayer, recognizer } = simulation;
+    const countRequests = () => audioPlayer.requests.length + recognizer.startCount;
+    const requestCount = countRequests();
+
+    practice.dispatch({ type: 'exitRequested' });
+    const wasActiveAfterExit = audioPlayer.isPlaying || recognizer.isCapturing;
+    await runSteps(simulation, steps);
+
+    expect(wasActiveAfterExit).toBe(false);
+    expect(countRequests()).toBe(requestCount);
+  }));
+
+it('stores each finished turn exactly once', () =>
+  assertAfterSteps(async ({ practice, expectedLineIds }) => {
+    const attempts = await practice.loadAttempts();
+
+    expect(attempts.map(({ lineId }) => lineId)).toEqual([...expectedLineIds.values()].sort());
+  }));
+
+it('ends a running turn without input', () =>
+  assertAfterSteps(async ({ practice }) => {
+    const { turnId } = practice.getState();
+    const isTurnRunning = () =>
+      isRunning(practice.getState()) && practice.getState().turnId === turnId;
+
+    for (let elapsedMs = 0; isTurnRunning() && elapsedMs < TURN_TIMEOUT_MS; elapsedMs += 1000) {
+      await jest.advanceTimersByTimeAsync(1000);
+    }
+
+    expect(isTurnRunning()).toBe(false);
+  }));
+
+it('reaches an outcome with one tap on Next per line', () =>
+  assertAfterSteps(async ({ practice }) => {
+    const { lines, lineIndex } = practice.getState();
+
+    for (let index = lineIndex; index < lines.length; index += 1) {
+      practice.dispatch({ type: 'nextRequested' });
+      await jest.advanceTimersByTimeAsync(700);
+    }
+
+    expect(practice.getState().outcome).not.toBeNull();
+  }));
