@@ -2,4 +2,17 @@ import { registerRootComponent } from 'expo';
 
 import { Preview } from './Preview';
 
+// In a browser, expo-audio drops the promise of `play()`, which rejects when a clip is paused early.
+window.addEventListener(
+  'unhandledrejection',
+  (event) => {
+    // eslint-disable-next-line no-restricted-properties -- `event` is not an AbortSignal.
+    const error: unknown = event.reason;
+    if (!(error instanceof DOMException) || error.name !== 'AbortError') return;
+    event.preventDefault();
+    event.stopImmediatePropagation();
+  },
+  { capture: true },
+);
+
 registerRootComponent(Preview);

@@ -32,7 +32,10 @@ export function useClipPlayer(): ClipPlayer {
   }, []);
 
   useFocusEffect(useCallback(() => stopPlayback, [stopPlayback]));
-  useEffect(() => audioEnvironment.onInterruption(stopPlayback), [audioEnvironment, stopPlayback]);
+  const isPlaying = activeClipId !== null;
+  useEffect(() => {
+    if (isPlaying) return audioEnvironment.onInterruption(stopPlayback);
+  }, [audioEnvironment, isPlaying, stopPlayback]);
   useAppStateChange((isActive) => {
     if (!isActive) stopPlayback();
   });

@@ -2,7 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { usePracticeController, usePracticeState } from '@/contexts/PracticeContext';
-import { hasEnded } from '@/domain/practice/practice-selectors';
+import { hasEnded, isRunning } from '@/domain/practice/practice-selectors';
 
 import { useShowToast } from './useShowToast';
 import { useStackNavigation } from './useStackNavigation';
@@ -22,11 +22,16 @@ export function usePracticeExit(isResumed: boolean): PracticeExit {
   const showToast = useShowToast();
   const { sessionId, store, dispatch } = usePracticeController();
   const outcome = usePracticeState((state) => state.outcome);
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [confirmation, setConfirmation] = useState<{ wasRunning: boolean } | null>(null);
 
   function confirmExit(): void {
-    setIsConfirming(false);
+    setConfirmation(null);
     dispatch({ type: 'exitRequested' });
+  }
+
+  function cancelExit(): void {
+    setConfirmation(null);
+    if (confirmation?.wasRunning) dispatch({ type: 'playRequested' });
   }
 
   usePreventRemove(outcome === null, () => {
@@ -34,14 +39,15 @@ export function usePracticeExit(isResumed: boolean): PracticeExit {
     if (hasEnded(state)) return;
     if (state.attemptCount === 0 && !isResumed) return confirmExit();
     dispatch({ type: 'pauseRequested' });
-    setIsConfirming(true);
+    setConfirmation({ wasRunning: isRunning(state) });
   });
 
   useEffect(() => {
     if (outcome === null) return;
-    const isCompleted = store.getState().phase === 'completed';
+    const { phase, options } = store.getState();
+    const isCompleted = phase === 'completed';
     if (outcome === 'saved' && isCompleted) {
-      navigation.replace('SessionSummary', { sessionId });
+      navigation.replace('SessionSummary', { sessionId, options });
       return;
     }
     if (outcome === 'empty' && isCompleted)
@@ -51,5 +57,5 @@ export function usePracticeExit(isResumed: boolean): PracticeExit {
     navigation.goBack();
   }, [navigation, outcome, sessionId, showToast, store]);
 
-  return { isConfirming, confirmExit, cancelExit: () => setIsConfirming(false) };
+  return { isConfirming: confirmation !== null, confirmExit, cancelExit };
 }

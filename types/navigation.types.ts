@@ -6,6 +6,7 @@ import type {
 } from '@react-navigation/native-stack';
 
 import type { PracticePlan } from '@/domain/practice/practice-plan';
+import type { PracticeOptions } from '@/domain/settings/settings';
 
 export type TabParamList = {
   Scenarios: undefined;
@@ -18,7 +19,8 @@ export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   ScenarioDetail: { scenarioId: string };
   Practice: PracticePlan;
-  SessionSummary: { sessionId: string };
+  /** `options` are the session's final ones, which a retry keeps. */
+  SessionSummary: { sessionId: string; options: PracticeOptions };
   SessionDetail: { sessionId: string };
   Settings: undefined;
 };

@@ -1,6 +1,5 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
-import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 
 export function formatSpeed(speed: number): string {
@@ -30,11 +29,11 @@ export function formatDate(localDate: string, pattern = 'd MMM'): string {
   return format(parseISO(localDate), pattern);
 }
 
-/** Returns "Today", "Yesterday" or the date, with its year if that is not the year of `now`. */
+/** Returns "Today", "Yesterday" or the date, with its year once it is 300 days old. */
 export function formatRelativeDate(localDate: string, now: Date, pattern = 'd MMM'): string {
   const date = parseISO(localDate);
   const dayCount = differenceInCalendarDays(now, date);
   if (dayCount === 0) return 'Today';
   if (dayCount === 1) return 'Yesterday';
-  return format(date, isSameYear(date, now) ? pattern : `${pattern} yyyy`);
+  return format(date, dayCount < 300 ? pattern : `${pattern} yyyy`);
 }

@@ -14,12 +14,10 @@ import { useIsCompact } from '@/hooks/useIsCompact';
 import { useSettings } from '@/hooks/useSettings';
 import tw from '@/lib/tw';
 
-const LONG_LINE_LENGTH = 66;
-
-function getFontSize(line: Line, isCompact: boolean): number {
-  const isLong = line.text.length > LONG_LINE_LENGTH;
-  if (isCompact) return isLong ? 18 : 22;
-  return isLong ? 24 : 28;
+/** A long line is set smaller, so that it fits above a banner and the result without scrolling. */
+function getFontSize({ text }: Line, isCompact: boolean): number {
+  if (isCompact) return text.length > 46 ? 18 : 23;
+  return text.length > 66 ? 24 : 28;
 }
 
 function LineHint({ text }: { text: string }) {

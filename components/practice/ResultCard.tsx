@@ -17,7 +17,7 @@ interface ResultProps {
 
 function ResultDetail({ lineText, result }: ResultProps) {
   if (result.kind === 'unscored') {
-    return result.problem ? 'No score for this line.' : 'Feedback is off, so there is no score.';
+    return result.problem ? 'No score for this line.' : 'Did you match the voice?';
   }
   if (isSilent(result)) return 'Speak up, or hold your phone a little closer.';
   return (

@@ -19,7 +19,7 @@ export function TextVisibilityButton() {
       aria-label={label}
       accessibilityHint="Changes how much of the line you see"
       icon={icon}
-      variant={textVisibility === 'hidden' ? 'primary' : 'outline'}
+      variant={textVisibility === 'full' ? 'outline' : 'tinted'}
       onPress={() => updateSettings({ textVisibility: NEXT_TEXT_VISIBILITY[textVisibility] })}
     />
   );

@@ -40,7 +40,7 @@ export function TransportControls() {
         aria-label="Loop this line"
         aria-checked={isLooping}
         icon="repeat"
-        variant={isLooping ? 'primary' : 'outline'}
+        variant={isLooping ? 'tinted' : 'outline'}
         disabled={!isManual}
         onPress={() => dispatch({ type: 'loopToggled' })}
       />

@@ -12,7 +12,7 @@ import tw from '@/lib/tw';
 import { ComparisonButtons } from './ComparisonButtons';
 import { CurrentLine } from './CurrentLine';
 import { selectBanner } from './practice-banners';
-import { PreviousLine } from './PreviousLine';
+import { LineContext } from './LineContext';
 import { ResultCard } from './ResultCard';
 import { SpeakerLabel } from './SpeakerLabel';
 import { TurnPrompt } from './TurnPrompt';
@@ -34,7 +34,7 @@ export function TurnView() {
       <ScrollView contentContainerStyle={tw.style('px-5 pb-1', isCompact ? 'pt-2' : 'pt-4')}>
         {!isCompact && (
           <View style={tw`min-h-[68px] pb-2`}>
-            {banner ? <Banner {...banner} /> : <PreviousLine currentLine={line} />}
+            {banner ? <Banner {...banner} /> : <LineContext currentLine={line} />}
           </View>
         )}
         <Animated.View entering={FadeIn.duration(durationsMs.transition)}>
@@ -49,7 +49,7 @@ export function TurnView() {
         </View>
       )}
 
-      <View style={tw.style('justify-center px-5', isCompact ? 'min-h-36' : 'min-h-[216px]')}>
+      <View style={tw.style('justify-center px-5', isCompact ? 'py-2' : 'min-h-[216px]')}>
         {isAttempt(result) ? (
           <ResultCard lineText={line.text} result={result}>
             {isStopped && (

@@ -7,8 +7,8 @@ import { colors, fontFamilies } from '@/constants/theme';
 import tw from '@/lib/tw';
 
 const CHART_THEME: CartesianChartTheme = {
-  background: colors.card,
-  plotBackground: colors.card,
+  background: 'transparent',
+  plotBackground: 'transparent',
   grid: colors.border,
   axis: colors.border,
   text: colors.foreground,

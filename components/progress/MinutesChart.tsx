@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 import { Rect } from 'react-native-svg';
 
@@ -9,6 +10,8 @@ import { ChartCard } from './ChartCard';
 
 /** Leaves room above the tallest bar for its value. */
 const HEADROOM_RATIO = 1.2;
+/** BarChart reserves space for y-axis labels even when they are hidden. */
+const HIDDEN_AXIS_WIDTH = 18;
 
 interface MinutesChartProps {
   weeklyMinutes: WeeklyMinutes[];
@@ -33,29 +36,32 @@ export function MinutesChart({ weeklyMinutes }: MinutesChartProps) {
       chartHeight={150}
     >
       {(layout) => (
-        <BarChart
-          {...layout}
-          accessibilityLabel={description}
-          data={weeks}
-          xKey="label"
-          yKey="minutes"
-          yDomain={[0, maxMinutes * HEADROOM_RATIO]}
-          barWidthRatio={0.6}
-          labelStrategy="show"
-          showValuesOnTopOfBars
-          showHorizontalGridLines={false}
-          showYAxisLabels={false}
-          renderBar={({ bar: { x, y, width, height, dataIndex } }) => (
-            <Rect
-              x={x}
-              y={y}
-              width={width}
-              height={height}
-              rx={Math.min(7, height / 2)}
-              fill={dataIndex === weeks.length - 1 ? colors.primary : colors.selected}
-            />
-          )}
-        />
+        <View style={{ marginLeft: -HIDDEN_AXIS_WIDTH }}>
+          <BarChart
+            {...layout}
+            width={layout.width + HIDDEN_AXIS_WIDTH}
+            accessibilityLabel={description}
+            data={weeks}
+            xKey="label"
+            yKey="minutes"
+            yDomain={[0, maxMinutes * HEADROOM_RATIO]}
+            barWidthRatio={0.6}
+            labelStrategy="show"
+            showValuesOnTopOfBars
+            showHorizontalGridLines={false}
+            showYAxisLabels={false}
+            renderBar={({ bar: { x, y, width, height, dataIndex } }) => (
+              <Rect
+                x={x}
+                y={y}
+                width={width}
+                height={height}
+                rx={Math.min(7, height / 2)}
+                fill={dataIndex === weeks.length - 1 ? colors.primary : colors.selected}
+              />
+            )}
+          />
+        </View>
       )}
     </ChartCard>
   );

@@ -9,7 +9,12 @@ import { ChartCard } from './ChartCard';
 const AXIS_STEP = 20;
 const MAX_AXIS_START = 60;
 
-type ChartPoint = { label: string; score: number | null; unscoredMarker: number | null };
+type ChartPoint = {
+  label: string;
+  score: number | null;
+  todayScore: number | null;
+  unscoredMarker: number | null;
+};
 
 const SERIES: LineChartSeries<ChartPoint>[] = [
   {
@@ -20,6 +25,7 @@ const SERIES: LineChartSeries<ChartPoint>[] = [
     areaFill: { fromOpacity: 0.28, toOpacity: 0 },
     dot: { radius: 2.5, fill: colors.primary, stroke: colors.primary, strokeWidth: 1 },
   },
+  { yKey: 'todayScore', dot: { radius: 5, fill: colors.primary, stroke: colors.primary } },
   {
     yKey: 'unscoredMarker',
     strokeOpacity: 0,
@@ -48,9 +54,11 @@ export function ScoreChart({ dailyScores }: ScoreChartProps) {
   // The axis starts below the lowest score, so that a marker on it is not read as a score.
   const stepBelowScores = AXIS_STEP * Math.floor((Math.min(...scores) - 1) / AXIS_STEP);
   const axisStart = scores.length > 0 ? Math.max(0, Math.min(MAX_AXIS_START, stepBelowScores)) : 0;
+  const todayIndex = dailyScores.length - 1;
   const points = dailyScores.map(({ localDate, averageScore, hasPractice }, index): ChartPoint => ({
-    label: index === dailyScores.length - 1 ? 'Today' : formatDate(localDate),
+    label: index === todayIndex ? 'Today' : formatDate(localDate),
     score: averageScore,
+    todayScore: index === todayIndex ? averageScore : null,
     unscoredMarker: hasPractice && averageScore === null ? axisStart : null,
   }));
   const hasUnscoredDay = points.some((point) => point.unscoredMarker !== null);
@@ -58,7 +66,7 @@ export function ScoreChart({ dailyScores }: ScoreChartProps) {
   return (
     <ChartCard
       title="Daily average score"
-      subtitle={hasUnscoredDay ? 'Last 30 days · hollow: no score' : 'Last 30 days'}
+      subtitle={hasUnscoredDay ? 'Last 30 days · rings have no score' : 'Last 30 days'}
       figure={String(scores.at(-1) ?? '–')}
       figureCaption="latest"
       chartHeight={170}

@@ -20,7 +20,7 @@ function WeekDayMarker({ localDate, hasCompletedSession, isToday }: WeekDay) {
       aria-label={`${formatDate(localDate, 'EEEE')}: ${hasCompletedSession ? 'practised' : 'no session'}`}
       style={tw.style(
         'aspect-square w-[11.5%] items-center justify-center rounded-full border',
-        hasCompletedSession || isToday ? 'border-streak' : 'border-border',
+        hasCompletedSession || isToday ? 'border-streak' : 'border-foreground/15',
         hasCompletedSession && 'bg-streak',
       )}
     >

@@ -6,12 +6,13 @@ import tw from '@/lib/tw';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
-type IconButtonVariant = 'outline' | 'plain' | 'solid' | 'primary';
+type IconButtonVariant = 'outline' | 'plain' | 'solid' | 'primary' | 'tinted';
 
 const VARIANTS: Record<IconButtonVariant, { classes: string; iconColor: ColorName }> = {
   outline: { classes: 'border border-foreground/15', iconColor: 'foreground' },
   plain: { classes: '', iconColor: 'foreground' },
   solid: { classes: 'bg-foreground', iconColor: 'background' },
+  tinted: { classes: 'border border-primary bg-primary/12', iconColor: 'primary' },
   primary: { classes: 'bg-primary', iconColor: 'onPrimary' },
 };
 

@@ -30,7 +30,7 @@ export function ScoreRing({ score, diameter = 44, caption, isAnimated = false }:
     fraction.set(withTiming(score / 100, { duration: isAnimated ? durationsMs.scoreReveal : 0 }));
   }, [fraction, isAnimated, score]);
 
-  const fontSize = Math.round(diameter * 0.33);
+  const fontSize = Math.round(diameter * (score === 100 ? 0.29 : 0.33));
   return (
     <View accessible role="img" aria-label={`Score ${score}`}>
       <Ring

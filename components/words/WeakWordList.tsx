@@ -30,7 +30,7 @@ export function WeakWordList({ words, onPractise }: WeakWordListProps) {
             <View
               key={word.wordKey}
               style={tw.style(
-                'min-h-14 flex-row items-center gap-2 py-1.5',
+                'flex-row items-center gap-1 py-1',
                 index > 0 && 'border-t border-border',
               )}
             >

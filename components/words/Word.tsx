@@ -43,7 +43,7 @@ function Underline({ status }: { status: 'weak' | 'missed' }) {
 /** Drawn, because neither font has U+203F. */
 function LiaisonArc({ fontSize }: { fontSize: number }) {
   return (
-    <View testID="liaison-arc" style={[tw`absolute bottom-0.5`, { right: -0.47 * fontSize }]}>
+    <View testID="liaison-arc" style={[tw`absolute bottom-0`, { right: -0.47 * fontSize }]}>
       <Svg width={0.68 * fontSize} height={0.26 * fontSize} viewBox="0 0 19 7">
         <Path
           d="M1 1q8.5 9.5 17 0"

@@ -1,18 +1,24 @@
 import { Bubble, Typography } from '@/components/ui';
-import { getScenarioLines } from '@/domain/catalog/catalog';
+import { getScenario, getScenarioLines } from '@/domain/catalog/catalog';
 import type { Line } from '@/domain/catalog/catalog.types';
 import tw from '@/lib/tw';
 
-interface PreviousLineProps {
+interface LineContextProps {
   currentLine: Line;
 }
 
-/** The line that precedes `currentLine` in the dialogue, which also gives a retry its context. */
-export function PreviousLine({ currentLine }: PreviousLineProps) {
+/** The line that precedes `currentLine` in the dialogue or, before the first line, the situation. */
+export function LineContext({ currentLine }: LineContextProps) {
   const line = getScenarioLines(currentLine.scenarioId).find(
     ({ order }) => order === currentLine.order - 1,
   );
-  if (!line) return null;
+  if (!line) {
+    return (
+      <Typography variant="detail" color="secondary" numberOfLines={3}>
+        {getScenario(currentLine.scenarioId).situation}
+      </Typography>
+    );
+  }
 
   return (
     <Bubble speaker={line.speaker} style={tw`px-3.5 py-2`}>
