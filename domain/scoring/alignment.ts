@@ -69,7 +69,7 @@ function listPhrasesByEndIndex(tokens: string[]): Phrase[][] {
   return phraseLists;
 }
 
-/** Only a whole segment can be extra. Otherwise "22" would pass for "deux" after an extra "vingt". */
+/** Only a whole segment can be extra. Otherwise "22" would match "deux" after an extra "vingt". */
 function skipSegment(table: Cell[][], node: LatticeNode, tokenCount: number): Cell {
   if (node.segmentStartNodeIndex === null) return UNREACHABLE_CELL;
   return extendCell(table[node.segmentStartNodeIndex]?.[tokenCount], EXTRA_SEGMENT_COST);
@@ -113,12 +113,8 @@ function getPairCost(expected: Phrase, heard: Edge, status: WordStatus): number 
   let cost = tokenCount * (1 - STATUS_WEIGHTS[status]) * MISSED_TOKEN_COST;
   if (tokenCount > 1 || heard.phrase.tokens.length > 1) cost += MULTI_TOKEN_COST;
   // For "un" heard as "une euh", this reports "une".
-  if (
-    status === 'missed' &&
-    expected.unaccentedSpelling[0] !== heard.phrase.unaccentedSpelling[0]
-  ) {
-    cost += DIFFERENT_INITIAL_COST;
-  }
+  const hasSameInitial = expected.unaccentedSpelling[0] === heard.phrase.unaccentedSpelling[0];
+  if (status === 'missed' && !hasSameInitial) cost += DIFFERENT_INITIAL_COST;
   return cost;
 }
 

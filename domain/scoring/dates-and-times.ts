@@ -34,7 +34,10 @@ const MINUTES_TO_NEXT_HOUR: Record<string, string[]> = {
 
 /** "7h45" is "sept heures quarante-cinq", "sept heures trois quarts" or "huit heures moins le quart". */
 export function spellTime(hour: number, minuteDigits = '00'): string[] {
-  const minuteForms = [...(MINUTES_PAST_HOUR[minuteDigits] ?? []), ...spellInteger(minuteDigits)];
+  const minuteForms = [
+    ...combineForms(spellInteger(minuteDigits), ['', 'minutes']),
+    ...(MINUTES_PAST_HOUR[minuteDigits] ?? []),
+  ];
   const nextHourForms = [...spellHour(hour + 1), ...(hour === 12 ? spellHour(1) : [])];
   return [
     ...combineForms(spellHour(hour), minuteForms),

@@ -35,5 +35,5 @@ export interface TranscriptWord {
   status: WordStatus | null;
 }
 
-/** Maps a pronunciation to the spellings that have it, separated by spaces. */
+/** Maps a pronunciation key to the spellings that have it, separated by spaces. */
 export type HomophoneTable = Record<string, string>;

@@ -84,6 +84,7 @@ describe('times', () => {
     ['08:00', 'huit heures'],
     ['8h05', 'huit heures cinq'],
     ['8h05', 'huit heures zéro cinq'],
+    ['2h30', 'deux heures trente minutes'],
     ['8h15', 'huit heures et quart'],
     ['8 h 30', 'huit heures et demie'],
     ['8 heures 30', 'huit heures et demie'],

@@ -24,7 +24,7 @@ interface Rule {
   spell: (...groups: string[]) => string[];
 }
 
-/** More than a line holds. Only an absurdly long digit sequence exceeds it. */
+/** More tokens than a line holds. The limit bounds the lattice for very long digit sequences. */
 const MAX_SPOKEN_TOKEN_COUNT = 40;
 
 const WORD_END = "(?![\\p{L}'])";

@@ -33,7 +33,8 @@ async function transcribeBatch(words: string[]): Promise<[string, string][]> {
   const execution = execFileAsync('espeak-ng', ['-v', 'fr', '-q', '--ipa'], {
     maxBuffer: Infinity,
   });
-  execution.child.stdin?.end(`${words.join('\n')}\n`);
+  // If the process fails, `execution` rejects with a clearer error than the pipe's EPIPE.
+  execution.child.stdin?.on('error', () => {}).end(`${words.join('\n')}\n`);
   const lines = (await execution).stdout.trimEnd().split('\n');
   if (lines.length !== words.length) {
     throw new Error(
