@@ -29,7 +29,11 @@ export default function OnboardingScreen() {
       >
         <Wordmark />
         {!isCompact && <ShadowingExample />}
-        <Typography role="heading" variant={isCompact ? 'title' : 'hero'}>
+        <Typography
+          role="heading"
+          variant={isCompact ? 'title' : 'hero'}
+          maxFontSizeMultiplier={1.5}
+        >
           Hear it. Say it.{'\n'}Stop freezing.
         </Typography>
         <MethodSteps />

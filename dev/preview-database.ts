@@ -1,5 +1,5 @@
 import { openDatabase } from '@/services/database/database';
-import type { DatabaseDriver } from '@/services/database/database.types';
+import type { DatabaseDriver, SqlConnection } from '@/services/database/database.types';
 import { expoSqliteDriver } from '@/services/database/expo-sqlite-driver';
 import { clearHistory } from '@/services/database/session.queries';
 
@@ -8,31 +8,33 @@ import { insertSampleHistory } from './sample-history';
 
 const SLOW_READ_MS = 1000;
 
+// In a browser, expo-sqlite shares one handle between connections and closing any of them
+// invalidates the others, so the page keeps a single connection open.
+const pageConnection = expoSqliteDriver.connect();
+
+function createDriver(getStorage: () => PreviewOptions['storage']): DatabaseDriver {
+  const connection: SqlConnection = {
+    execAsync: async (sql) => (await pageConnection).execAsync(sql),
+    closeAsync: async () => {},
+    async runAsync(sql, parameters) {
+      if (getStorage() === 'full') throw new Error('database or disk is full');
+      return (await pageConnection).runAsync(sql, parameters);
+    },
+    async getAllAsync(sql, parameters) {
+      if (getStorage() === 'unreadable') throw new Error('disk I/O error');
+      if (getStorage() === 'slow')
+        await new Promise((resolve) => setTimeout(resolve, SLOW_READ_MS));
+      return (await pageConnection).getAllAsync(sql, parameters);
+    },
+  };
+  return { ...expoSqliteDriver, connect: async () => connection };
+}
+
 /** The real SQLite, with the faults that the panel selects. */
-export const previewDatabaseDriver: DatabaseDriver = {
-  ...expoSqliteDriver,
-  async connect() {
-    const connection = await expoSqliteDriver.connect();
-    return {
-      execAsync: (sql) => connection.execAsync(sql),
-      closeAsync: () => connection.closeAsync(),
-      async runAsync(sql, parameters) {
-        if (previewStore.getState().storage === 'full') throw new Error('database or disk is full');
-        return connection.runAsync(sql, parameters);
-      },
-      async getAllAsync(sql, parameters) {
-        const { storage } = previewStore.getState();
-        if (storage === 'unreadable') throw new Error('disk I/O error');
-        if (storage === 'slow') await new Promise((resolve) => setTimeout(resolve, SLOW_READ_MS));
-        return connection.getAllAsync(sql, parameters);
-      },
-    };
-  },
-};
+export const previewDatabaseDriver = createDriver(() => previewStore.getState().storage);
 
 export async function replaceHistory(history: PreviewOptions['history']): Promise<void> {
-  const database = await openDatabase(expoSqliteDriver);
+  const database = await openDatabase(createDriver(() => 'working'));
   await clearHistory(database);
   if (history !== 'none') await insertSampleHistory(database, history, new Date());
-  await database.close();
 }

@@ -14,6 +14,8 @@ import { useIsCompact } from '@/hooks/useIsCompact';
 import { useSettings } from '@/hooks/useSettings';
 import tw from '@/lib/tw';
 
+import { selectBanner } from './practice-banners';
+
 /** A long line is set smaller, so that it fits above a banner and the result without scrolling. */
 function getFontSize({ text }: Line, isCompact: boolean): number {
   if (isCompact) return text.length > 46 ? 18 : 23;
@@ -21,6 +23,10 @@ function getFontSize({ text }: Line, isCompact: boolean): number {
 }
 
 function LineHint({ text }: { text: string }) {
+  const isCompact = useIsCompact();
+  const hasBanner = usePracticeState(selectBanner) !== null;
+  // A compact layout has room for only one of the two.
+  if (isCompact && hasBanner) return null;
   return (
     <Typography variant="caption" color="secondary" style={tw`mt-1.5`}>
       {text}

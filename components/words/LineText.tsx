@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { groupByLiaison } from '@/domain/practice/word-display';
 import tw from '@/lib/tw';
@@ -6,6 +6,8 @@ import tw from '@/lib/tw';
 import { Word, type WordAppearance } from './Word';
 
 const SPACE_WIDTH_RATIO = 0.27;
+/** French text is already large, so it scales less than other text. */
+const MAX_FONT_SCALE = 1.5;
 
 function describeWord({ text, status, isHidden }: WordAppearance): string {
   if (isHidden) return '…';
@@ -19,9 +21,10 @@ interface LineTextProps {
 
 /** A line of French, laid out word by word so that each word can carry drawn marks. */
 export function LineText({ words, fontSize }: LineTextProps) {
+  const scaledFontSize = fontSize * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const rowStyle = [
     tw`max-w-full flex-row flex-wrap`,
-    { columnGap: Math.round(fontSize * SPACE_WIDTH_RATIO) },
+    { columnGap: Math.round(scaledFontSize * SPACE_WIDTH_RATIO) },
   ];
   const hasPressableWords = words.some((word) => word.onPress);
 
@@ -35,7 +38,7 @@ export function LineText({ words, fontSize }: LineTextProps) {
       {groupByLiaison(words).map((group, groupIndex) => (
         <View key={groupIndex} style={rowStyle}>
           {group.map((word, wordIndex) => (
-            <Word key={wordIndex} {...word} fontSize={fontSize} />
+            <Word key={wordIndex} {...word} fontSize={scaledFontSize} />
           ))}
         </View>
       ))}

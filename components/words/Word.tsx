@@ -8,8 +8,6 @@ import type { WordStatus } from '@/domain/scoring/scoring.types';
 import tw from '@/lib/tw';
 
 const LINE_HEIGHT_RATIO = 40 / 28;
-/** French text is already large, so it scales less than other text. */
-const MAX_FONT_SCALE = 1.5;
 const MIN_TARGET_SIZE = 44;
 
 export interface WordAppearance {
@@ -58,6 +56,7 @@ function LiaisonArc({ fontSize }: { fontSize: number }) {
 }
 
 interface WordProps extends WordAppearance {
+  /** Already multiplied by the system's font scale. */
   fontSize: number;
 }
 
@@ -75,7 +74,7 @@ export function Word({
   const textProps = {
     variant: 'heading',
     color: status ?? (isUpcoming ? 'secondary' : 'foreground'),
-    maxFontSizeMultiplier: MAX_FONT_SCALE,
+    allowFontScaling: false,
   } as const;
 
   const content = (
@@ -109,7 +108,7 @@ export function Word({
       aria-label={`${letters}, ${status}`}
       accessibilityHint="Plays the word"
       accessibilityLanguage="fr-FR"
-      hitSlop={(MIN_TARGET_SIZE - textStyle.lineHeight) / 2}
+      hitSlop={Math.max(0, MIN_TARGET_SIZE - textStyle.lineHeight) / 2}
       onPress={onPress}
     >
       {content}
