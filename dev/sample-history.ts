@@ -1,7 +1,3 @@
-import { setHours } from 'date-fns/setHours';
-import { startOfDay } from 'date-fns/startOfDay';
-import { subDays } from 'date-fns/subDays';
-import { subMinutes } from 'date-fns/subMinutes';
 
 import { getScenarioLines, SCENARIOS } from '@/domain/catalog/catalog';
 import type { Level, Line } from '@/domain/catalog/catalog.types';
@@ -10,7 +6,11 @@ import { scoreLine, toWordKey } from '@/domain/scoring';
 import type { HeardWord } from '@/domain/scoring/scoring.types';
 import { toLocalDate } from '@/domain/session/local-date';
 import type { LineAttempt, Session } from '@/domain/session/session.types';
-import type { Database } from '@/services/database/database.types';
+import type { Database, SqlConnection } from '@/services/database/database.types';
+import { setHours } from 'date-fns/setHours';
+import { startOfDay } from 'date-fns/startOfDay';
+import { subDays } from 'date-fns/subDays';
+import { subMinutes } from 'date-fns/subMinutes';
 
 export const SAMPLE_HISTORY_KINDS = [
   'oneDay',
@@ -27,6 +27,8 @@ export interface HistoryPlan {
   sessionAges: number[];
   /** The probability, 0–1, that a session has feedback on. */
   scoredRate: number;
+  /** Older sessions are unscored, which keeps a long history small enough for a browser. */
+  maxScoredAge?: number;
   levels: Level[];
   /** Whether the last session is still in progress. */
   isResumable?: boolean;
@@ -57,6 +59,7 @@ const PLANS: Record<SampleHistoryKind, HistoryPlan> = {
   years: {
     sessionAges: spreadSessions(10_000, 3_000),
     scoredRate: 0.9,
+    maxScoredAge: 90,
     levels: ['A2', 'B1', 'B2', 'C1'],
   },
 };
@@ -162,7 +165,8 @@ function generateSession(
   const attemptedLines = kind === COMPLETED ? userLines : userLines.slice(0, 3);
   const mode = getRandom() < 0.8 ? 'delayed' : 'simultaneous';
   const speed = pickRandom(context, [0.8, 0.9, 1, 1, 1, 1.1]);
-  const isScored = getRandom() < plan.scoredRate;
+  const age = plan.sessionAges[sessionIndex] ?? 0;
+  const isScored = getRandom() < plan.scoredRate && age <= (plan.maxScoredAge ?? Infinity);
   const startTime = getStartTime(context, sessionIndex);
 
   const attempts: LineAttempt[] = [];
@@ -212,59 +216,86 @@ function generateSession(
   return { session, attempts };
 }
 
-// Rows are inserted in bulk: one transaction per attempt would take minutes for a long history.
-const INSERT_SESSIONS = `
-  INSERT INTO sessions (id, scenario_id, scenario_title, scenario_category, session_type,
-    started_at, local_date, mode_at_start, speed_at_start, status, ended_at, avg_score, active_ms,
-    playable_line_count, is_fully_scored)
-  SELECT value ->> 'id', value ->> 'scenarioId', value ->> 'scenarioTitle',
-    value ->> 'scenarioCategory', value ->> 'sessionType', value ->> 'startedAt',
-    value ->> 'localDate', value ->> 'modeAtStart', value ->> 'speedAtStart', value ->> 'status',
-    value ->> 'endedAt', value ->> 'avgScore', value ->> 'activeMs', value ->> 'playableLineCount',
-    value ->> 'isFullyScored'
-  FROM json_each(?)`;
+function toColumnName(fieldName: string): string {
+  return fieldName.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+}
 
-const INSERT_ATTEMPTS = `
-  INSERT INTO line_attempts (id, session_id, line_id, line_order, line_text, attempt_no, mode,
-    speed, delay_sec, recognized_text, score, created_at)
-  SELECT value ->> 'id', value ->> 'sessionId', value ->> 'lineId', value ->> 'lineOrder',
-    value ->> 'lineText', value ->> 'attemptNo', value ->> 'mode', value ->> 'speed',
-    value ->> 'delaySec', value ->> 'recognizedText', value ->> 'score', value ->> 'createdAt'
-  FROM json_each(?)`;
+/** Inserts `rows` in one statement; one transaction per attempt is too slow for a long history. */
+async function insertRows<Row extends object>(
+  connection: SqlConnection,
+  table: 'sessions' | 'line_attempts' | 'word_scores',
+  rows: Row[],
+): Promise<void> {
+  if (!rows[0]) return;
+  const fieldNames = Object.keys(rows[0]) as (keyof Row & string)[];
+  const columnList = fieldNames.map(toColumnName).join(', ');
+  const valueList = fieldNames.map((_, index) => `value ->> ${index}`).join(', ');
+  await connection.runAsync(
+    `INSERT INTO ${table} (${columnList}) SELECT ${valueList} FROM json_each(?)`,
+    [JSON.stringify(rows.map((row) => fieldNames.map((fieldName) => row[fieldName])))],
+  );
+}
 
-const INSERT_WORD_SCORES = `
-  INSERT INTO word_scores (attempt_id, word_index, id, expected, heard, confidence, status)
-  SELECT attempt.value ->> 'id', word.value ->> 'index', lower(hex(randomblob(16))),
-    word.value ->> 'expected', word.value ->> 'heard', word.value ->> 'confidence',
-    word.value ->> 'status'
-  FROM json_each(?) AS attempt, json_each(attempt.value, '$.wordScores') AS word`;
+async function insertBatch(
+  connection: SqlConnection,
+  context: GeneratorContext,
+  sessionIndexes: number[],
+): Promise<void> {
+  const batch = sessionIndexes.map((sessionIndex) => generateSession(context, sessionIndex));
+  const attempts = batch.flatMap((entry) => entry.attempts);
+  const sessionRows = batch.map((entry) => entry.session);
+  const attemptRows = attempts.map(({ wordScores, ...attempt }) => attempt);
+  const wordScoreRows = attempts.flatMap((attempt) =>
+    attempt.wordScores.map(({ index, expected, heard, confidence, status }) => ({
+      attemptId: attempt.id,
+      wordIndex: index,
+      id: context.createUuid(),
+      expected,
+      heard,
+      confidence,
+      status,
+    })),
+  );
+  await insertRows(connection, 'sessions', sessionRows);
+  await insertRows(connection, 'line_attempts', attemptRows);
+  await insertRows(connection, 'word_scores', wordScoreRows);
+}
 
 /** Adds the sessions of `plan`. Apart from ids, equal arguments produce equal rows. */
 export async function insertPlannedHistory(
   database: Database,
   plan: HistoryPlan,
   now: Date,
+  createUuid: () => string,
 ): Promise<void> {
   const context: GeneratorContext = {
     plan,
     now,
     getRandom: createRandomGenerator(RANDOM_SEED),
-    createUuid: database.createUuid,
+    createUuid,
     turnResults: new Map(),
   };
   const sessionIndexes = [...plan.sessionAges.keys()];
   await database.withTransaction(async (connection) => {
     for (let offset = 0; offset < sessionIndexes.length; offset += SESSIONS_PER_BATCH) {
-      const batch = sessionIndexes
-        .slice(offset, offset + SESSIONS_PER_BATCH)
-        .map((sessionIndex) => generateSession(context, sessionIndex));
-      const sessionsJson = JSON.stringify(batch.map(({ session }) => session));
-      const attemptsJson = JSON.stringify(batch.flatMap(({ attempts }) => attempts));
-      await connection.runAsync(INSERT_SESSIONS, [sessionsJson]);
-      await connection.runAsync(INSERT_ATTEMPTS, [attemptsJson]);
-      await connection.runAsync(INSERT_WORD_SCORES, [attemptsJson]);
+      await insertBatch(
+        connection,
+        context,
+        sessionIndexes.slice(offset, offset + SESSIONS_PER_BATCH),
+      );
     }
   });
+}
+
+/** Ascending ids append to each index, which loads faster than random ids. */
+function createAscendingUuidGenerator(baseUuid: string): () => string {
+  const suffixLength = 12;
+  const prefix = baseUuid.slice(0, -suffixLength);
+  let counter = 0;
+  return () => {
+    counter += 1;
+    return prefix + String(counter).padStart(suffixLength, '0');
+  };
 }
 
 /** Adds a sample history that ends at `now`. Existing sessions remain. */
@@ -273,5 +304,6 @@ export function insertSampleHistory(
   kind: SampleHistoryKind,
   now: Date,
 ): Promise<void> {
-  return insertPlannedHistory(database, PLANS[kind], now);
+  const createUuid = createAscendingUuidGenerator(database.createUuid());
+  return insertPlannedHistory(database, PLANS[kind], now, createUuid);
 }

@@ -19,7 +19,6 @@ export interface LearnerState {
   statsByScenarioId: Record<string, ScenarioStats>;
   /** Newest first. */
   completionDays: CompletionDay[];
-  lastCompletedScenarioId: string | null;
   interruptedSession: InterruptedSession | null;
   damagedScenarioIds: string[];
 }
@@ -105,6 +104,6 @@ export function chooseUpNext(
   const review = findEarliestReview(intactScenarios, state.completionDays, now);
   if (review && review.overdueDayCount >= 0) return review;
 
-  const lastCompleted = scenarios.find(({ id }) => id === state.lastCompletedScenarioId);
+  const lastCompleted = scenarios.find(({ id }) => id === state.completionDays[0]?.scenarioId);
   return findNearestScenario(filterNewScenarios(intactScenarios, state), lastCompleted) ?? review;
 }

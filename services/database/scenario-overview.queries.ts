@@ -42,18 +42,9 @@ function selectCompletionDays(connection: SqlConnection): Promise<CompletionDay[
        WHERE scenario_id = scenario.value AND ${IS_FULL_COMPLETION}
        ORDER BY local_date DESC LIMIT ?)
      GROUP BY scenario_id, local_date
-     ORDER BY local_date DESC`,
+     ORDER BY local_date DESC, MAX(started_at) DESC`,
     [SCENARIO_IDS_JSON, REVIEW_INTERVALS_DAYS.length],
   );
-}
-
-async function selectLastCompletedScenarioId(connection: SqlConnection): Promise<string | null> {
-  const [row] = await connection.getAllAsync<{ scenarioId: string }>(
-    `SELECT scenario_id AS scenarioId FROM sessions
-     WHERE ${IS_FULL_COMPLETION} ORDER BY started_at DESC LIMIT 1`,
-    [],
-  );
-  return row?.scenarioId ?? null;
 }
 
 async function selectInterruptedSession(
@@ -79,7 +70,6 @@ export async function loadScenarioOverview(
   const history = await database.withConnection(async (connection) => ({
     statsByScenarioId: await selectScenarioStats(connection),
     completionDays: await selectCompletionDays(connection),
-    lastCompletedScenarioId: await selectLastCompletedScenarioId(connection),
     interruptedSession: await selectInterruptedSession(connection),
   }));
   return {

@@ -238,3 +238,13 @@ describe('deleteSession', () => {
     ]);
   });
 });
+
+describe('clearHistory', () => {
+  it.each([false, true])('leaves foreign keys on when writes fail: %s', async (isFailing) => {
+    driver.setWritesFailing(isFailing);
+
+    await Promise.allSettled([clearHistory(database)]);
+
+    expect(await selectRows(database, 'PRAGMA foreign_keys')).toEqual([{ foreign_keys: 1 }]);
+  });
+});

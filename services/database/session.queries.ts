@@ -3,6 +3,7 @@ import type { NewSession } from '@/domain/session/session.types';
 
 import type { Database, SqlConnection } from './database.types';
 import { HAS_ATTEMPTS } from './session-conditions';
+import { runTransaction } from './transaction';
 
 interface SessionEnd {
   sessionId: string;
@@ -117,10 +118,24 @@ export async function deleteSession(database: Database, sessionId: string): Prom
   });
 }
 
+/** With foreign keys off, SQLite empties a table page by page instead of row by row. */
+async function truncateHistoryTables(connection: SqlConnection): Promise<void> {
+  await connection.execAsync('PRAGMA foreign_keys = OFF');
+  try {
+    await runTransaction(connection, () =>
+      connection.execAsync(
+        'DELETE FROM word_scores; DELETE FROM line_attempts; DELETE FROM sessions;',
+      ),
+    );
+  } finally {
+    await connection.execAsync('PRAGMA foreign_keys = ON');
+  }
+}
+
 /** Deletes every session and shrinks the file. Settings and damaged-scenario marks remain. */
 export async function clearHistory(database: Database): Promise<void> {
   await database.withConnection(async (connection) => {
-    await connection.runAsync('DELETE FROM sessions', []);
+    await truncateHistoryTables(connection);
     await connection.execAsync('VACUUM');
     await truncateWal(connection);
   });

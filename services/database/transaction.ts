@@ -14,7 +14,7 @@ export async function runTransaction<Result>(
     await connection.execAsync('COMMIT');
     return result;
   } catch (error) {
-    // After SQLITE_FULL the transaction may be rolled back already; that error must not mask `error`.
+    // ROLLBACK fails if SQLite has already rolled back (SQLITE_FULL); that must not mask `error`.
     await connection.execAsync('ROLLBACK').catch(() => undefined);
     throw error;
   }
