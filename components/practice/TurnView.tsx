@@ -19,7 +19,7 @@ import { TurnPrompt } from './TurnPrompt';
 
 /**
  * One turn's line and its prompt or result. The slots around the line have fixed heights, so that
- * nothing moves when a banner or the result appears.
+ * nothing moves when a banner or the result appears. It scrolls only with very large text.
  */
 export function TurnView() {
   const isCompact = useIsCompact();
@@ -30,26 +30,21 @@ export function TurnView() {
   const isStopped = !usePracticeState(isRunning);
 
   return (
-    <View style={tw`flex-1`}>
-      <ScrollView contentContainerStyle={tw.style('px-5 pb-1', isCompact ? 'pt-2' : 'pt-4')}>
-        {!isCompact && (
-          <View style={tw`min-h-[68px] pb-2`}>
-            {banner ? <Banner {...banner} /> : <LineContext currentLine={line} />}
-          </View>
-        )}
-        <Animated.View entering={FadeIn.duration(durationsMs.transition)}>
-          <SpeakerLabel line={line} />
-          <CurrentLine line={line} onPlayClip={clipPlayer.toggleClip} />
-        </Animated.View>
-      </ScrollView>
-
-      {isCompact && banner && (
-        <View style={tw`px-5`}>
-          <Banner {...banner} />
+    <ScrollView
+      alwaysBounceVertical={false}
+      contentContainerStyle={tw.style('grow px-5', isCompact ? 'pt-2' : 'pt-4')}
+    >
+      {!isCompact && (
+        <View style={tw`min-h-[68px] pb-2`}>
+          {banner ? <Banner {...banner} /> : <LineContext currentLine={line} />}
         </View>
       )}
-
-      <View style={tw.style('justify-center px-5', isCompact ? 'py-2' : 'min-h-[216px]')}>
+      <Animated.View entering={FadeIn.duration(durationsMs.transition)} style={tw`grow pb-1`}>
+        <SpeakerLabel line={line} />
+        <CurrentLine line={line} onPlayClip={clipPlayer.toggleClip} />
+      </Animated.View>
+      {isCompact && banner && <Banner {...banner} />}
+      <View style={isCompact ? tw`py-2` : tw`min-h-[208px] justify-center`}>
         {isAttempt(result) ? (
           <ResultCard lineText={line.text} result={result}>
             {isStopped && (
@@ -64,6 +59,6 @@ export function TurnView() {
           <TurnPrompt />
         )}
       </View>
-    </View>
+    </ScrollView>
   );
 }

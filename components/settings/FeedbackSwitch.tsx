@@ -60,7 +60,9 @@ export function FeedbackSwitch({ isOnboarding = false }: FeedbackSwitchProps) {
     <View style={tw`gap-2.5`}>
       <View style={tw`flex-row items-center gap-3`}>
         <View style={tw`flex-1`}>
-          <Typography variant={isOnboarding ? 'label' : 'body'}>{LABEL}</Typography>
+          <Typography variant={isOnboarding ? 'label' : 'body'} maxFontSizeMultiplier={1.7}>
+            {LABEL}
+          </Typography>
           <Typography variant="caption" color={isReady ? 'primary' : 'secondary'}>
             {isReady
               ? 'French recognition is ready on this phone'

@@ -1,6 +1,6 @@
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
-import { type ColorName, colors } from '@/constants/theme';
+import { type ColorName, colors, FIXED_SHAPE_FONT_SCALE } from '@/constants/theme';
 import tw from '@/lib/tw';
 
 import { Icon, type IconName } from './Icon';
@@ -18,8 +18,8 @@ const VARIANTS: Record<ButtonVariant, { classes: string; contentColor: ColorName
 };
 
 const SIZES = {
-  large: { classes: 'min-h-[54px] px-5', textVariant: 'button' },
-  small: { classes: 'min-h-11 px-3', textVariant: 'label' },
+  large: { classes: 'min-h-[54px] px-5', textVariant: 'button', maxFontScale: 1.5 },
+  small: { classes: 'min-h-11 px-3', textVariant: 'label', maxFontScale: FIXED_SHAPE_FONT_SCALE },
 } as const;
 
 interface ButtonProps {
@@ -61,7 +61,7 @@ export function Button({
       <Typography
         variant={SIZES[size].textVariant}
         color={contentColor}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={SIZES[size].maxFontScale}
         style={tw`shrink text-center`}
       >
         {label}
