@@ -1,3 +1,4 @@
+import type { Line } from '@/domain/catalog/catalog.types';
 import type {
   AttemptResult,
   CaptureProblem,
@@ -17,6 +18,11 @@ interface Capture {
   isOpen: boolean;
   /** Closes the microphone, if it is open, and returns the turn's result. */
   finish(): Promise<AttemptResult>;
+}
+
+/** The scorer builds its indexes on first use, which would otherwise delay the first result. */
+export function initializeScorer({ text }: Line): void {
+  scoreLine(text, [{ w: text, confidence: null }]);
 }
 
 /** Opens the microphone if feedback is on. A microphone that does not open is not an error. */

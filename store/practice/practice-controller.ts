@@ -13,6 +13,7 @@ import type { PracticeEvent, PracticeState, TurnResult } from '@/domain/practice
 import type { AppRuntime } from '@/store/app-runtime';
 import { verifyScenarioAudio } from '@/store/scenario-audio';
 
+import { initializeScorer } from './capture';
 import { type RunningTurn, startTurn } from './running-turn';
 import { createSessionWriter } from './session-writer';
 import { createStopwatch } from './stopwatch';
@@ -39,6 +40,7 @@ export function createPracticeController(
   plan: PracticePlan,
 ): PracticeController {
   const { audioEnvironment, audioPlayer, recognizer, historyStore, settingsStore } = runtime;
+  const isFeedbackEnabled = settingsStore.getState().settings.feedbackEnabled;
   const lines = selectLines(plan, getScenarioLines(plan.scenarioId));
   const startIndex = plan.resume ? plan.resume.nextLineOrder - 1 : 0;
   const store = createStore<PracticeStoreState>(() => ({
@@ -70,7 +72,7 @@ export function createPracticeController(
       services: runtime,
       line: getCurrentLine(state),
       options: state.turnOptions,
-      isFeedbackEnabled: settingsStore.getState().settings.feedbackEnabled,
+      isFeedbackEnabled,
       getPartialWords: () => store.getState().partialWords,
       dispatch,
     });
@@ -109,6 +111,7 @@ export function createPracticeController(
     // The first attempt repeats a failed insert and reports its own failure.
     writer.saveStart().catch(() => undefined);
     void verifyScenarioAudio(runtime, plan.scenarioId);
+    if (isFeedbackEnabled) initializeScorer(getCurrentLine(store.getState()));
 
     return () => {
       requestPause();
