@@ -19,15 +19,17 @@ function countResources() {
   };
 }
 
-it('holds no more resources after 500 loop repetitions than during the first', async () => {
+it('holds the same resources in each of 500 loop repetitions', async () => {
   const practice = await startPractice(services, { advance: 'manual', delaySec: 0.5, speed: 1.5 });
   await practice.sendEvent({ type: 'loopToggled' });
   const initialCounts = countResources();
 
-  while (practice.getState().attemptCount < 500) await jest.advanceTimersByTimeAsync(1000);
-  await practice.advanceToPhase('playback');
+  while (practice.getState().attemptCount < 500) {
+    await jest.advanceTimersByTimeAsync(1500);
+    await practice.advanceToPhase('playback');
 
-  expect(countResources()).toEqual(initialCounts);
+    expect(countResources()).toEqual(initialCounts);
+  }
 });
 
 describe.each(['playback', 'countdown', 'extension', 'gap'] as const)(

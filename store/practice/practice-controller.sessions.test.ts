@@ -4,7 +4,6 @@ import { loadScenarioOverview } from '@/services/database/scenario-overview.quer
 import { createFakeServices, type FakeServices } from '@/test/fakes';
 import {
   NARRATOR_LINE,
-  NEXT_USER_LINE,
   type PracticeHarness,
   startPractice,
   USER_LINE,
