@@ -1,4 +1,3 @@
-
 import { getScenarioLines, SCENARIOS } from '@/domain/catalog/catalog';
 import type { Level, Line } from '@/domain/catalog/catalog.types';
 import { PASS_SCORE } from '@/domain/progress/pass-score';
