@@ -75,6 +75,21 @@ it('stores no session for a scenario with no playable line', async () => {
   expect(await practice.loadSession()).toBeNull();
 });
 
+it('does not complete a resumed session that has no playable line left', async () => {
+  const killedPractice = await startPractice(services, { lines: 'all' });
+  await killedPractice.advanceToPhase('countdown');
+  await killedPractice.advanceToPhase('playback');
+  killedPractice.unmount();
+  const { id: sessionId, activeMs } = await killedPractice.loadSession();
+  getScenarioLines(SCENARIO_ID).forEach((line) => services.audioAssets.setCorrupt(line));
+
+  const resume = { sessionId, activeMs, nextLineOrder: 3 };
+  const practice = await startPractice(services, { lines: 'all', resume });
+  await jest.runAllTimersAsync();
+
+  expect(await practice.loadSession()).toMatchObject({ status: 'abandoned' });
+});
+
 describe.each(['delayed', 'simultaneous'] as const)('a playback failure in %s mode', (mode) => {
   beforeEach(() => {
     services.audioPlayer.loadOutcome = 'failed';

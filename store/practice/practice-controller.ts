@@ -86,10 +86,17 @@ export function createPracticeController(
   function saveResult(state: PracticeState, result: TurnResult): void {
     if (result.kind === 'skipped') void verifyScenarioAudio(runtime, plan.scenarioId);
     if (!shouldStore(state, result)) return;
-    writer.saveAttempt(state, result, stopwatch.getElapsedMs()).then(
-      () => dispatch({ type: 'saveSettled', hasFailed: false }),
-      () => dispatch({ type: 'saveSettled', hasFailed: true }),
-    );
+    writer
+      .saveAttempt(state, result, stopwatch.getElapsedMs())
+      .then(() => dispatch({ type: 'saveSettled', hasFailed: false }), reportSaveFailure);
+  }
+
+  function reportSaveFailure(): void {
+    dispatch({ type: 'saveSettled', hasFailed: true });
+    // The banner leaves with the Practice screen.
+    if (hasEnded(store.getState())) {
+      runtime.toastStore.getState().showToast('Your last attempt was not saved.');
+    }
   }
 
   async function saveEnd(state: PracticeState): Promise<SessionOutcome> {

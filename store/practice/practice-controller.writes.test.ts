@@ -62,6 +62,18 @@ it("stores attempts after the session's first insert has failed", async () => {
   expect(await practice.loadAttempts()).toHaveLength(2);
 });
 
+it('reports a failed write of the attempt that Finish ends', async () => {
+  const practice = await startPractice(services, { lines: [USER_LINE], feedbackEnabled: false });
+  services.databaseDriver.setStatementListener((sql) => {
+    if (sql.includes('INSERT INTO line_attempts')) throw new Error('database or disk is full');
+  });
+  await practice.advanceToPhase('countdown');
+
+  await practice.sendEvent({ type: 'nextRequested' });
+
+  expect(practice.runtime.toastStore.getState().message).toBe('Your last attempt was not saved.');
+});
+
 describe('a slow database', () => {
   async function startWithBlockedDatabase() {
     const practice = await startPractice(services);

@@ -48,12 +48,13 @@ export function createSessionWriter(
     },
 
     saveEnd({ phase, lines }, activeMs) {
-      const status = phase === 'completed' ? 'completed' : 'abandoned';
       const endedAt = new Date().toISOString();
       const userLines = lines.filter((line) => line.speaker === 'user');
       return queue.runExclusive(async () => {
         const playableLines = await filterPlayable(audioAssets, userLines);
         const playableUserLineIds = playableLines.map((line) => line.id);
+        const isCompleted = phase === 'completed' && playableLines.length > 0;
+        const status = isCompleted ? 'completed' : 'abandoned';
         return endSession(database, { sessionId, status, endedAt, activeMs, playableUserLineIds });
       });
     },
