@@ -22,13 +22,12 @@ module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', '.cache/', 'android/', 'ios/', 'assets/'] },
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: { 'import/internal-regex': '^@/', 'import/resolver': { typescript: true } },
     rules: {
       'import/order': [
         'error',
         {
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
           alphabetize: { order: 'asc', caseInsensitive: true },
           'newlines-between': 'always',
         },

@@ -52,7 +52,8 @@ export default function Navigation() {
 
   return (
     <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {/* From iOS 26 a back swipe starts anywhere by default, which competes with the slider. */}
+      <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
         {settings.onboarded ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Pressable } from 'react-native';
+import { AccessibilityInfo, Pressable } from 'react-native';
 
 import { Typography } from '@/components/ui';
 import { LineText } from '@/components/words/LineText';
@@ -77,6 +77,8 @@ export function CurrentLine({ line, onPlayClip }: CurrentLineProps) {
       role="button"
       aria-label={isPeeking ? line.text : 'Hidden text'}
       accessibilityHint="Touch and hold to peek"
+      // A screen reader's double tap cannot hold, so it reads the line instead.
+      onPress={() => AccessibilityInfo.announceForAccessibility(line.text)}
       onPressIn={() => setIsPeeking(true)}
       onPressOut={() => setIsPeeking(false)}
     >

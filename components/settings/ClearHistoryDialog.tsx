@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { Button, Dialog } from '@/components/ui';
@@ -16,6 +16,7 @@ interface ClearHistoryDialogProps {
 export function ClearHistoryDialog({ onClose }: ClearHistoryDialogProps) {
   const { isDeleting, deleteAllSessions } = useHistoryDeletion();
   const [typedText, setTypedText] = useState('');
+  const inputRef = useRef<TextInput>(null);
   const prompt = `Type ${CONFIRMATION_TEXT} to confirm`;
 
   return (
@@ -23,10 +24,12 @@ export function ClearHistoryDialog({ onClose }: ClearHistoryDialogProps) {
       title="Clear all history?"
       message={`Every session, score and your streak will be gone for good. Your settings stay. ${prompt}.`}
       onDismiss={onClose}
+      // On Android, `autoFocus` runs before the dialog has window focus and opens no keyboard.
+      onShow={() => inputRef.current?.focus()}
     >
       <TextInput
+        ref={inputRef}
         aria-label={prompt}
-        autoFocus
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

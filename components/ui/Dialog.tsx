@@ -16,6 +16,7 @@ interface DialogProps {
   message: string;
   /** Called on Android back and on the VoiceOver escape gesture. */
   onDismiss: () => void;
+  onShow?: () => void;
   /** Fields and buttons, stacked. */
   children: ReactNode;
 }
@@ -27,6 +28,7 @@ export function Dialog({
   title,
   message,
   onDismiss,
+  onShow,
   children,
 }: DialogProps) {
   const insets = useSafeAreaInsets();
@@ -37,6 +39,7 @@ export function Dialog({
       navigationBarTranslucent
       animationType="fade"
       onRequestClose={onDismiss}
+      onShow={onShow}
     >
       <KeyboardAvoidingView
         behavior="padding"

@@ -39,7 +39,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   usePreventRemove(true, onClose);
 
   return (
-    <View aria-modal onAccessibilityEscape={onClose} style={tw`absolute inset-0`}>
+    <View accessibilityViewIsModal onAccessibilityEscape={onClose} style={tw`absolute inset-0`}>
       <BottomSheet
         // An accessible container would hide its controls from VoiceOver.
         accessible={false}
