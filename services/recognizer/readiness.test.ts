@@ -10,9 +10,9 @@ import {
   SUPPORTED_MODELS,
 } from '@/test/native';
 
-import { checkReadiness, installLanguage, requestPermission } from './readiness';
+import { installLanguage, ReadinessChecker, requestPermission } from './readiness';
 
-const getReadiness = () => advanceUntilSettled(checkReadiness());
+const getReadiness = () => advanceUntilSettled(new ReadinessChecker().checkReadiness());
 
 describe.each(SUPPORTED_MODELS)('readiness on $name', (model) => {
   beforeEach(() => setUpPhone(model));

@@ -29,29 +29,44 @@ function hasAndroidOnDeviceRecognizer(): boolean {
   );
 }
 
-async function getLanguageStatus(): Promise<LanguageStatus> {
-  if (Platform.OS === 'ios') {
-    // The library checks the phone's language instead of `LOCALE`, and lets iOS use Apple's
-    // servers for a language that has no on-device model.
-    return (await RepliqueDevice.supportsOnDeviceRecognition(LOCALE)) ? 'ready' : 'dictationNeeded';
-  }
-  if (!hasAndroidOnDeviceRecognizer()) return 'unsupported';
+export class ReadinessChecker {
+  private isAndroidLanguageConfirmed = false;
 
-  const { installedLocales } = await ExpoSpeechRecognitionModule.getSupportedLocales({});
-  return installedLocales.includes(LOCALE) ? 'ready' : 'languageInstallable';
-}
-
-/** Rejects when the system fails to answer. */
-export async function checkReadiness(): Promise<RecognizerReadiness> {
-  const [languageStatus, permission] = await Promise.all([
-    waitWithTimeout(getLanguageStatus(), LANGUAGE_CHECK_TIMEOUT_MS),
-    ExpoSpeechRecognitionModule.getMicrophonePermissionsAsync(),
-  ]);
-  if (languageStatus === null) {
-    throw new Error(`Language check timed out: timeoutMs=${LANGUAGE_CHECK_TIMEOUT_MS}`);
+  /** Rejects when the system fails to answer. */
+  async checkReadiness(): Promise<RecognizerReadiness> {
+    const [languageStatus, permission] = await Promise.all([
+      waitWithTimeout(this.getLanguageStatus(), LANGUAGE_CHECK_TIMEOUT_MS),
+      ExpoSpeechRecognitionModule.getMicrophonePermissionsAsync(),
+    ]);
+    if (languageStatus === null) {
+      throw new Error(`Language check timed out: timeoutMs=${LANGUAGE_CHECK_TIMEOUT_MS}`);
+    }
+    if (permission.granted || languageStatus === 'unsupported') return languageStatus;
+    return permission.canAskAgain ? 'permissionNeeded' : 'permissionBlocked';
   }
-  if (permission.granted || languageStatus === 'unsupported') return languageStatus;
-  return permission.canAskAgain ? 'permissionNeeded' : 'permissionBlocked';
+
+  /** Makes the next check query Android's installed languages again. */
+  clearLanguageCache(): void {
+    this.isAndroidLanguageConfirmed = false;
+  }
+
+  private async getLanguageStatus(): Promise<LanguageStatus> {
+    if (Platform.OS === 'ios') {
+      // The library checks the phone's language instead of `LOCALE`, and lets iOS use Apple's
+      // servers for a language that has no on-device model, so this result is never cached.
+      const isSupported = await RepliqueDevice.supportsOnDeviceRecognition(LOCALE);
+      return isSupported ? 'ready' : 'dictationNeeded';
+    }
+    if (!hasAndroidOnDeviceRecognizer()) return 'unsupported';
+
+    // The query creates and destroys a native recognizer, which delays the capture that follows.
+    // A stale result is safe: Android's on-device recognizer has no network fallback.
+    if (!this.isAndroidLanguageConfirmed) {
+      const { installedLocales } = await ExpoSpeechRecognitionModule.getSupportedLocales({});
+      this.isAndroidLanguageConfirmed = installedLocales.includes(LOCALE);
+    }
+    return this.isAndroidLanguageConfirmed ? 'ready' : 'languageInstallable';
+  }
 }
 
 export async function requestPermission(): Promise<void> {

@@ -2,6 +2,7 @@ import {
   advanceUntilSettled,
   ANDROID_12,
   ANDROID_14,
+  IOS_18,
   MICROPHONE_SETUP_MS,
   NATIVE_CALL_MS,
   phone,
@@ -178,6 +179,67 @@ describe.each(SUPPORTED_MODELS)('recognizer on $name', (model) => {
 
       expect(listener).not.toHaveBeenCalled();
     });
+  });
+});
+
+describe('recognizer after a capture on iOS', () => {
+  it('never calls the native start once French is removed', async () => {
+    setUpPhone(IOS_18);
+    recognizer = createRecognizer(createAudioSession());
+    await startCapture();
+    speechModule.start.mockClear();
+    phone.isFrenchInstalled = false;
+
+    await Promise.allSettled([startCapture()]);
+
+    expect(speechModule.start).not.toHaveBeenCalled();
+  });
+});
+
+describe('recognizer after a capture on Android', () => {
+  beforeEach(async () => {
+    setUpPhone(ANDROID_14);
+    recognizer = createRecognizer(createAudioSession());
+    await startCapture();
+    jest.clearAllMocks();
+  });
+
+  it('does not query the installed languages again', async () => {
+    await startCapture();
+
+    expect(speechModule.getSupportedLocales).not.toHaveBeenCalled();
+  });
+
+  it('rejects with denied once the permission is revoked', async () => {
+    phone.permission = 'blocked';
+
+    await expect(startCapture()).rejects.toMatchObject({ code: 'denied' });
+  });
+
+  it.each([
+    ['getReadiness', () => advanceUntilSettled(recognizer.getReadiness())],
+    ['a capture', () => Promise.allSettled([startCapture()])],
+  ])(
+    'never calls the native start after %s finds French missing',
+    async (_source, detectRemoval) => {
+      phone.isFrenchInstalled = false;
+      await detectRemoval();
+      speechModule.start.mockClear();
+
+      await Promise.allSettled([startCapture()]);
+
+      expect(speechModule.start).not.toHaveBeenCalled();
+    },
+  );
+
+  it('captures again once French is reinstalled', async () => {
+    phone.isFrenchInstalled = false;
+    await Promise.allSettled([startCapture()]);
+    phone.isFrenchInstalled = true;
+
+    await startCapture();
+
+    expect(phone.isMicrophoneOpen).toBe(true);
   });
 });
 

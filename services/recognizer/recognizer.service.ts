@@ -6,8 +6,13 @@ import type { CaptureSession } from '@/services/audio/audio-session.service';
 
 import { Capture } from './capture';
 import { createDeferred, type Deferred } from './deferred';
-import { checkReadiness, installLanguage, requestPermission } from './readiness';
-import { RecognizerError, type RecognitionResult, type Recognizer } from './recognizer.types';
+import { installLanguage, ReadinessChecker, requestPermission } from './readiness';
+import {
+  RecognizerError,
+  type RecognitionResult,
+  type Recognizer,
+  type RecognizerReadiness,
+} from './recognizer.types';
 import { deleteRecordingFiles } from './recordings';
 import { runCapture } from './run-capture';
 
@@ -19,6 +24,7 @@ function addListener<Listener>(listeners: Set<Listener>, listener: Listener): ()
 export function createRecognizer(audioSession: CaptureSession): Recognizer {
   // Native events do not identify their capture, so only one runs at a time.
   const mutex = new Mutex();
+  const readinessChecker = new ReadinessChecker();
   const partialListeners = new Set<(words: HeardWord[]) => void>();
   const interruptionListeners = new Set<() => void>();
   /** The request that `stop` and `abort` apply to; it may still be waiting for the mutex. */
@@ -29,6 +35,11 @@ export function createRecognizer(audioSession: CaptureSession): Recognizer {
   ExpoSpeechRecognitionModule.addListener('start', () => {
     if (!dequeuedCapture?.isRunning) ExpoSpeechRecognitionModule.abort();
   });
+
+  function getReadiness(): Promise<RecognizerReadiness> {
+    readinessChecker.clearLanguageCache();
+    return readinessChecker.checkReadiness().catch(() => 'unsupported');
+  }
 
   function createCapture(windowMs: number): Capture {
     const capture: Capture = new Capture({
@@ -53,7 +64,7 @@ export function createRecognizer(audioSession: CaptureSession): Recognizer {
     mutex
       .runExclusive(() => {
         dequeuedCapture = capture;
-        return runCapture(capture, audioSession);
+        return runCapture(capture, audioSession, readinessChecker);
       })
       .then(result.resolve, result.reject);
     await Promise.race([capture.opened, result.promise]);
@@ -72,7 +83,7 @@ export function createRecognizer(audioSession: CaptureSession): Recognizer {
   }
 
   return {
-    getReadiness: () => checkReadiness().catch(() => 'unsupported'),
+    getReadiness,
     requestPermission,
     installLanguage,
     start,

@@ -3,7 +3,7 @@ import type { CaptureSession } from '@/services/audio/audio-session.service';
 
 import type { Capture } from './capture';
 import { toRecognitionResult } from './capture-result';
-import { checkReadiness } from './readiness';
+import type { ReadinessChecker } from './readiness';
 import { RecognizerError, type RecognitionResult } from './recognizer.types';
 import { prepareRecording } from './recordings';
 
@@ -12,8 +12,8 @@ function assertNoCall(): void {
   if (RepliqueDevice.isCallActive()) throw new RecognizerError('busy');
 }
 
-async function assertReady(): Promise<void> {
-  const readiness = await checkReadiness();
+async function assertReady(readinessChecker: ReadinessChecker): Promise<void> {
+  const readiness = await readinessChecker.checkReadiness();
   if (readiness === 'ready') return;
   const isDenied = readiness === 'permissionNeeded' || readiness === 'permissionBlocked';
   throw new RecognizerError(isDenied ? 'denied' : 'unavailable');
@@ -31,6 +31,7 @@ async function acquireSession(audioSession: CaptureSession): Promise<void> {
 export async function runCapture(
   capture: Capture,
   audioSession: CaptureSession,
+  readinessChecker: ReadinessChecker,
 ): Promise<RecognitionResult> {
   // A capture that was aborted in the queue must not reactivate a released session.
   if (capture.isAborted) throw new RecognizerError('failed');
@@ -38,7 +39,7 @@ export async function runCapture(
     assertNoCall();
     // These run concurrently because the learner is waiting to speak.
     const [, , recordingOptions] = await Promise.all([
-      assertReady(),
+      assertReady(readinessChecker),
       acquireSession(audioSession),
       prepareRecording(),
     ]);
@@ -46,7 +47,9 @@ export async function runCapture(
     assertNoCall();
     return await toRecognitionResult(report);
   } catch (error) {
-    throw error instanceof RecognizerError ? error : new RecognizerError('failed');
+    if (!(error instanceof RecognizerError)) throw new RecognizerError('failed');
+    if (error.code === 'unavailable') readinessChecker.clearLanguageCache();
+    throw error;
   } finally {
     await audioSession.endCapture();
   }

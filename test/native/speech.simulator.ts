@@ -85,6 +85,7 @@ class SpeechSimulator extends NativeEmitter {
   private startOnAndroid() {
     phone.isMicrophoneOpen = true;
     this.emit('audiostart', { uri: this.recordingUri });
+    if (!phone.isFrenchInstalled) return this.failWith('language-not-supported');
     setTimeout(() => phone.isMicrophoneOpen && this.emit('start'), MICROPHONE_SETUP_MS);
   }
 
