@@ -1,8 +1,10 @@
 import {
   advanceUntilSettled,
+  ANDROID_7,
+  ANDROID_14,
+  audioFocusSimulator,
   audioSimulator,
   CLIP_DURATION_MS,
-  ANDROID_14,
   IOS_18,
   LOAD_MS,
   NATIVE_CALL_MS,
@@ -213,5 +215,57 @@ describe('audio player during a call', () => {
     await advanceUntilSettled(playClip());
 
     expect(phone.isSpeakerphoneOn).toBe(false);
+  });
+});
+
+describe('audio player while another Android app plays music', () => {
+  beforeEach(() => {
+    setUpPhone(ANDROID_14);
+    audioFocusSimulator.startOtherApp();
+  });
+
+  it('keeps the music paused after a clip', async () => {
+    await advanceUntilSettled(playClip());
+
+    expect(audioFocusSimulator.isOtherAppPlaying).toBe(false);
+  });
+
+  it('resumes the music when the session is released', async () => {
+    await startClip();
+
+    await advanceUntilSettled(player.releaseSession());
+
+    expect(audioFocusSimulator.isOtherAppPlaying).toBe(true);
+  });
+
+  it('reports an interruption when the music restarts during a clip', async () => {
+    const { outcome } = await startClip();
+
+    audioFocusSimulator.startOtherApp();
+
+    expect(await advanceUntilSettled(outcome)).toBe('interrupted');
+  });
+
+  it('keeps restarted music paused after the next clip', async () => {
+    await advanceUntilSettled(playClip());
+    audioFocusSimulator.startOtherApp();
+
+    await advanceUntilSettled(playClip());
+
+    expect(audioFocusSimulator.isOtherAppPlaying).toBe(false);
+  });
+});
+
+describe('audio player during a notification sound', () => {
+  it.each([
+    { model: ANDROID_14, expectedOutcome: 'finished' },
+    { model: ANDROID_7, expectedOutcome: 'interrupted' },
+  ])('reports $expectedOutcome on $model.name', async ({ model, expectedOutcome }) => {
+    setUpPhone(model);
+    const { outcome } = await startClip();
+
+    audioFocusSimulator.playNotificationSound();
+
+    expect(await advanceUntilSettled(outcome)).toBe(expectedOutcome);
   });
 });

@@ -1,4 +1,11 @@
-import { advanceUntilSettled, ANDROID_14, IOS_18, phone, setUpPhone } from '@/test/native';
+import {
+  advanceUntilSettled,
+  ANDROID_14,
+  audioFocusSimulator,
+  IOS_18,
+  phone,
+  setUpPhone,
+} from '@/test/native';
 
 import { createAudioSession } from './audio-session.service';
 
@@ -70,6 +77,25 @@ describe.each([IOS_18, ANDROID_14])('audio session on $os', (model) => {
     await advanceUntilSettled(session.endCapture());
 
     expect(phone.isSessionActive).toBe(true);
+  });
+});
+
+describe('audio session during a capture', () => {
+  it("pauses another Android app's audio", async () => {
+    setUpPhone(ANDROID_14);
+    audioFocusSimulator.startOtherApp();
+
+    await advanceUntilSettled(session.beginCapture());
+
+    expect(audioFocusSimulator.isOtherAppPlaying).toBe(false);
+  });
+
+  it('allows haptics on iOS', async () => {
+    setUpPhone(IOS_18);
+
+    await advanceUntilSettled(session.beginCapture());
+
+    expect(phone.allowsHapticsDuringRecording).toBe(true);
   });
 });
 

@@ -2,6 +2,8 @@ import { Mutex } from 'async-mutex';
 import { setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
 import { Platform } from 'react-native';
 
+import { RepliqueDevice } from '@/modules/replique-device';
+
 import type { PlaybackSession } from './audio-player.service';
 
 export interface CaptureSession {
@@ -25,10 +27,15 @@ export function createAudioSession(): PlaybackSession & CaptureSession {
   function activate(): Promise<void> {
     isDeactivationRequested = false;
     return mutex.runExclusive(async () => {
+      // expo-audio abandons its own focus after each clip, which would resume other apps' audio.
+      // This precedes the `isActive` check because an active session can lose the focus.
+      if (Platform.OS === 'android') RepliqueDevice.requestAudioFocus();
       if (isActive) return;
       // Android behaves this way by default, and there the call also turns the speakerphone on.
       if (Platform.OS === 'ios') {
         await setAudioModeAsync({ interruptionMode: 'doNotMix', playsInSilentMode: true });
+        // The countdown ends with a haptic while the microphone is open.
+        RepliqueDevice.allowHapticsDuringRecording();
       }
       await setIsAudioActiveAsync(true);
       isActive = true;
@@ -40,6 +47,7 @@ export function createAudioSession(): PlaybackSession & CaptureSession {
       if (!isDeactivationRequested || !isActive || isCapturing) return;
       isActive = false;
       try {
+        if (Platform.OS === 'android') RepliqueDevice.abandonAudioFocus();
         await setIsAudioActiveAsync(false);
       } catch (error) {
         console.warn('Audio session deactivation failed', error);

@@ -1,5 +1,6 @@
 /** Importing this module replaces the native packages, so import it before the code under test. */
 import { assetModule, BUNDLED_CLIP, resetAssetRegistry } from './asset.simulator';
+import { audioFocusSimulator } from './audio-focus.simulator';
 import { audioModule, audioSimulator } from './audio.simulator';
 import { deviceModule, deviceSimulator } from './device.simulator';
 import { fileSystemModule, storage } from './file-system.simulator';
@@ -8,10 +9,12 @@ import { speechModule } from './speech-module';
 import { speechSimulator } from './speech.simulator';
 
 export { BUNDLED_CLIP, getBundledUri, installBundledClip } from './asset.simulator';
+export { audioFocusSimulator } from './audio-focus.simulator';
 export { audioSimulator } from './audio.simulator';
 export { deviceModule, deviceSimulator } from './device.simulator';
 export { CACHE_URI, storage } from './file-system.simulator';
 export {
+  ANDROID_7,
   ANDROID_12,
   ANDROID_13,
   ANDROID_14,
@@ -53,6 +56,7 @@ export function setUpPhone(model: PhoneModel): void {
   resetPhoneState(model);
   resetAssetRegistry();
   storage.reset();
+  audioFocusSimulator.reset();
   audioSimulator.reset();
   deviceSimulator.reset();
   speechSimulator.removeAllListeners();

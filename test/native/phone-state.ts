@@ -7,6 +7,7 @@ export interface PhoneModel {
 
 export const IOS_17: PhoneModel = { name: 'iOS 17', os: 'ios', version: 17 };
 export const IOS_18: PhoneModel = { name: 'iOS 18+', os: 'ios', version: 18 };
+export const ANDROID_7: PhoneModel = { name: 'Android 7', os: 'android', version: 25 };
 export const ANDROID_12: PhoneModel = { name: 'Android 12', os: 'android', version: 31 };
 export const ANDROID_13: PhoneModel = { name: 'Android 13', os: 'android', version: 33 };
 export const ANDROID_14: PhoneModel = { name: 'Android 14+', os: 'android', version: 34 };
@@ -26,6 +27,7 @@ function createPhoneState(model: PhoneModel) {
     isSessionActive: false,
     /** The configuration of the iOS audio session. */
     session: { category: 'soloAmbient', categoryOptions: [] as string[], mode: 'default' },
+    allowsHapticsDuringRecording: model.os === 'android',
     sessionChangeCount: 0,
   };
 }

@@ -1,5 +1,6 @@
 import type { AudioPlayerOptions, AudioStatus, PitchCorrectionQuality } from 'expo-audio';
 
+import { audioFocusSimulator } from './audio-focus.simulator';
 import { storage } from './file-system.simulator';
 import { NativeEmitter } from './native-emitter';
 import { phone } from './phone-state';
@@ -58,6 +59,9 @@ export class SimulatedPlayer extends NativeEmitter {
     this.assertNotReleased();
     if (phone.os === 'ios' && phone.isCallActive) throw new Error('Audio session is in use');
     if (phone.os === 'android' && !phone.isSessionActive) return;
+    if (phone.os === 'android') {
+      audioFocusSimulator.requestTransientFocus('expoAudio', () => this.pause());
+    }
     this.paused = false;
     this.tickTimer = setInterval(() => this.advancePosition(), TICK_MS);
     this.emitStatus();
@@ -65,8 +69,7 @@ export class SimulatedPlayer extends NativeEmitter {
 
   pause() {
     this.assertNotReleased();
-    this.paused = true;
-    clearInterval(this.tickTimer);
+    this.stopPlayback();
     this.emitStatus();
     if (phone.os === 'ios' && !this.options.keepAudioSessionActive) {
       setTimeout(() => {
@@ -95,9 +98,15 @@ export class SimulatedPlayer extends NativeEmitter {
     if (this.positionMs < CLIP_DURATION_MS) return;
     // On iOS, the time observer can report the stop before the end notification arrives.
     if (phone.os === 'ios') this.pause();
+    this.stopPlayback();
+    this.emitStatus({ didJustFinish: true });
+  }
+
+  private stopPlayback() {
+    // Android ignores `keepAudioSessionActive`.
+    if (!this.paused) audioFocusSimulator.abandonFocus('expoAudio');
     this.paused = true;
     clearInterval(this.tickTimer);
-    this.emitStatus({ didJustFinish: true });
   }
 
   private emitStatus(overrides: Partial<AudioStatus> = {}) {
