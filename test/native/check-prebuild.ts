@@ -28,10 +28,12 @@ before(() => runPrebuild(projectDirectory));
 after(() => rmSync(projectDirectory, { recursive: true }));
 
 describe('Android project', () => {
-  it('requests only the microphone and vibration in a release build', async () => {
+  it('requests only the permissions that a release build uses', async () => {
     assert.deepEqual(await getMergedPermissions(projectDirectory, 'release'), [
       'android.permission.RECORD_AUDIO',
       'android.permission.VIBRATE',
+      // Media3 acquires a wake lock during playback.
+      'android.permission.WAKE_LOCK',
     ]);
   });
 
@@ -70,6 +72,20 @@ describe('Android project', () => {
     assert.match(
       readProjectFile('android/gradle.properties'),
       /^android\.enableMinifyInReleaseBuilds=true$/m,
+    );
+  });
+
+  it('enables R8 optimization', () => {
+    assert.match(
+      readProjectFile('android/app/build.gradle'),
+      /getDefaultProguardFile\("proguard-android-optimize\.txt"\)/,
+    );
+  });
+
+  it("excludes Expo's argument conversion from R8 optimization", () => {
+    assert.match(
+      readProjectFile('android/app/proguard-rules.pro'),
+      /^-keep class expo\.modules\.kotlin\.\*\* \{ \*; \}$/m,
     );
   });
 
