@@ -21,15 +21,19 @@ export interface ClipPlayer {
 
 /** Plays audio outside a turn. It stops on leaving the screen or the app, and on an interruption. */
 export function useClipPlayer(): ClipPlayer {
-  const { audioAssets, audioEnvironment, audioPlayer } = useRuntime();
+  const { audioAssets, audioEnvironment, audioPlayer, historyStore } = useRuntime();
   const showToast = useShowToast();
   const [activeClipId, setActiveClipId] = useState<string | null>(null);
   const abortControllerRef = useRef<AbortController | null>(null);
 
   const stopPlayback = useCallback(() => {
-    abortControllerRef.current?.abort();
+    if (!abortControllerRef.current) return;
+    abortControllerRef.current.abort();
+    abortControllerRef.current = null;
     setActiveClipId(null);
-  }, []);
+    // Practice releases the audio session itself; a release here could end its next turn's clip.
+    if (historyStore.getState().openSessionId === null) void audioPlayer.releaseSession();
+  }, [audioPlayer, historyStore]);
 
   useFocusEffect(useCallback(() => stopPlayback, [stopPlayback]));
   const isPlaying = activeClipId !== null;
@@ -56,12 +60,11 @@ export function useClipPlayer(): ClipPlayer {
       if (outcome === 'failed') showToast("Couldn't play that audio.");
       else if (outcome !== 'finished') break;
     }
-    setActiveClipId(null);
-    await audioPlayer.releaseSession();
+    stopPlayback();
   }
 
   function playClips(clips: Clip[]): void {
-    stopPlayback();
+    abortControllerRef.current?.abort();
     abortControllerRef.current = new AbortController();
     void playInOrder(clips, abortControllerRef.current.signal);
   }
