@@ -23,6 +23,7 @@ const platformProjects = ['ios', 'android'].map((platform) => ({
   testMatch: ['<rootDir>/**/*.test.tsx'],
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/app/library-mocks.ts', '<rootDir>/test/app/setup.ts'],
 }));
 
 module.exports = { projects: [nodeProject, ...platformProjects], testTimeout: 60_000 };

@@ -1,0 +1,253 @@
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { openDatabase } from '@/services/database/database';
+import type { RecognizerReadiness } from '@/services/recognizer/recognizer.types';
+import {
+  pressButton,
+  selectOption,
+  toggleFeedback,
+  typeClearConfirmation,
+} from '@/test/app/actions';
+import { advanceTime } from '@/test/app/clock';
+import { delayStatements, failStatements } from '@/test/app/database-faults';
+import {
+  getButton,
+  getFeedbackSwitch,
+  getHeading,
+  getOption,
+  getTab,
+  queryHeading,
+} from '@/test/app/elements';
+import { launchApp, relaunchApp, renderApp } from '@/test/app/launch';
+import { describeOnAndroid, pressAndroidBack, setAppState } from '@/test/app/phone';
+import { createFakeServices, type FakeServices } from '@/test/fakes';
+
+const READY_TEXT = 'French recognition is ready on this phone';
+
+let services: FakeServices;
+
+beforeEach(() => {
+  services = createFakeServices();
+});
+
+async function openOnboarding(readiness: RecognizerReadiness): Promise<void> {
+  services.recognizer.readiness = readiness;
+  await renderApp(services);
+}
+
+async function openSettings(
+  readiness: RecognizerReadiness,
+  feedbackEnabled = false,
+): Promise<void> {
+  services.recognizer.readiness = readiness;
+  await launchApp({ services, settings: { feedbackEnabled } });
+  await pressButton('Settings');
+}
+
+describe('First launch', () => {
+  it('has feedback off', async () => {
+    await renderApp(services);
+
+    expect(getFeedbackSwitch()).not.toBeChecked();
+  });
+
+  it('is shown again until the learner gets started', async () => {
+    await renderApp(services);
+
+    await relaunchApp(services);
+
+    expect(getButton('Get started')).toBeOnTheScreen();
+  });
+
+  it('is not shown again afterwards', async () => {
+    await renderApp(services);
+    await pressButton('Get started');
+
+    await relaunchApp(services);
+
+    expect(getTab('Scenarios')).toBeSelected();
+  });
+
+  it('says that feedback can be enabled later when permission is denied', async () => {
+    services.recognizer.permissionAnswer = 'denied';
+    await openOnboarding('permissionNeeded');
+
+    await toggleFeedback();
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/enable feedback later from Settings/);
+  });
+});
+
+describe.each([
+  { screenName: 'first launch', openScreen: openOnboarding },
+  { screenName: 'Settings', openScreen: openSettings },
+])('Feedback switch in $screenName', ({ openScreen }) => {
+  it('reports readiness once permission is granted', async () => {
+    await openScreen('permissionNeeded');
+
+    await toggleFeedback();
+
+    expect(getFeedbackSwitch()).toBeChecked();
+    expect(screen.getByText(READY_TEXT)).toBeOnTheScreen();
+  });
+
+  it.each([
+    { readiness: 'languageInstallable', advice: /must download French/, checked: true },
+    { readiness: 'dictationNeeded', advice: /needs French Dictation/, checked: true },
+    { readiness: 'unsupported', advice: /can't recognise French offline/, checked: false },
+  ] as const)('explains $readiness', async ({ readiness, advice, checked }) => {
+    await openScreen(readiness);
+
+    await toggleFeedback();
+
+    expect(screen.getByRole('alert')).toHaveTextContent(advice);
+    expect(screen.getByRole('switch', { checked })).toBeOnTheScreen();
+  });
+
+  it('installs French on request', async () => {
+    await openScreen('languageInstallable');
+    await toggleFeedback();
+
+    await pressButton('Install French');
+
+    expect(screen.getByText(READY_TEXT)).toBeOnTheScreen();
+  });
+
+  it.each(['permissionBlocked', 'dictationNeeded'] as const)(
+    'rechecks %s on foreground',
+    async (readiness) => {
+      await openScreen(readiness);
+      await toggleFeedback();
+      await setAppState('background');
+      services.recognizer.readiness = 'ready';
+
+      await setAppState('active');
+
+      expect(screen.getByText(READY_TEXT)).toBeOnTheScreen();
+    },
+  );
+});
+
+describe('Settings', () => {
+  it('asks again for a permission that has lapsed', async () => {
+    await openSettings('permissionNeeded', true);
+
+    await pressButton('Allow microphone');
+
+    expect(screen.getByText(READY_TEXT)).toBeOnTheScreen();
+  });
+
+  it('links to system settings when permission is blocked', async () => {
+    await openSettings('permissionBlocked');
+    await toggleFeedback();
+
+    await pressButton('Open system settings');
+
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  it('keeps a changed default after a relaunch', async () => {
+    await openSettings('ready');
+    await selectOption('Manual');
+
+    await relaunchApp(services);
+    await pressButton('Settings');
+
+    expect(getOption('Manual')).toBeChecked();
+  });
+
+  it('says when a change cannot be saved', async () => {
+    await openSettings('ready');
+    services.databaseDriver.setWritesFailing(true);
+
+    await selectOption('Manual');
+
+    expect(screen.getByText(/Couldn't save that setting/)).toBeOnTheScreen();
+  });
+});
+
+describe('Clearing a long history', () => {
+  beforeEach(async () => {
+    delayStatements(services, /VACUUM/, 2000);
+    await launchApp({ services });
+    await typeClearConfirmation('DELETE');
+    await pressButton('Clear');
+  });
+
+  it('shows a busy state', () => {
+    expect(getButton('Clearing')).toBeBusy();
+  });
+
+  it('closes the dialog when it finishes', async () => {
+    await advanceTime(2000);
+
+    expect(queryHeading('Clear all history?')).not.toBeOnTheScreen();
+  });
+});
+
+describeOnAndroid('Android back in Settings', () => {
+  it('closes the dialog first', async () => {
+    await launchApp();
+    await typeClearConfirmation('DEL');
+
+    await pressAndroidBack();
+
+    expect(queryHeading('Clear all history?')).not.toBeOnTheScreen();
+    expect(getHeading('Settings')).toBeOnTheScreen();
+  });
+});
+
+describe('Database error', () => {
+  it('is shown when the file cannot open', async () => {
+    failStatements(services);
+
+    await renderApp(services);
+
+    expect(getHeading("Couldn't open your history")).toBeOnTheScreen();
+  });
+
+  it('opens the app on the first Retry after the fault ends', async () => {
+    const restoreStatements = failStatements(services);
+    await renderApp(services);
+    await pressButton('Retry');
+    restoreStatements();
+
+    await pressButton('Retry');
+
+    expect(getButton('Get started')).toBeOnTheScreen();
+  });
+
+  it('asks for an update when a newer version wrote the file', async () => {
+    const database = await openDatabase(services.databaseDriver);
+    await database.withConnection((connection) =>
+      connection.execAsync('PRAGMA user_version = 999'),
+    );
+
+    await renderApp(services);
+
+    expect(screen.getByText(/saved by a newer version of Réplique/)).toBeOnTheScreen();
+  });
+});
+
+describe('Error boundary', () => {
+  beforeEach(async () => {
+    await launchApp({ services });
+    jest.spyOn(services.recognizer, 'getReadiness').mockImplementationOnce(() => {
+      throw new Error('Simulated fault in a screen');
+    });
+    // React logs each error that a boundary catches.
+    jest.mocked(console.error).mockImplementationOnce(() => {});
+    await pressButton('Settings');
+  });
+
+  it('replaces a screen that throws', () => {
+    expect(getHeading('Something went wrong')).toBeOnTheScreen();
+  });
+
+  it('returns to Scenarios on Restart', async () => {
+    await pressButton('Restart');
+
+    expect(getTab('Scenarios')).toBeSelected();
+  });
+});
