@@ -1,11 +1,10 @@
 // Keys are normalized text. "(s)" marks a name that has a singular and a plural.
 
 const UNITS: Record<string, string[]> = {
-  // "2 000 000 €" is "deux millions d'euros".
-  '€': ['euro(s)', "d'euros"],
-  eur: ['euro(s)', "d'euros"],
-  $: ['dollar(s)', 'de dollars'],
-  '£': ['livre(s)', 'de livres', 'livre(s) sterling'],
+  '€': ['euro(s)'],
+  eur: ['euro(s)'],
+  $: ['dollar(s)'],
+  '£': ['livre(s)', 'livre(s) sterling'],
   k: ['mille'],
   'm€': ["million(s) d'euros"],
   md: ['milliard(s)'],
@@ -64,27 +63,29 @@ const OTHER_ABBREVIATIONS: Record<string, string[]> = {
   '+': ['plus'],
   '/': ['sur', 'par'],
   '@': ['arobase'],
+  // After "million" or "milliard": "2 000 000 €" is "deux millions d'euros".
+  '€': ["d'euros"],
+  eur: ["d'euros"],
+  $: ['de dollars'],
+  '£': ['de livres'],
 };
 
-const UNIT_NAMES = createNameMap(UNITS);
-const OTHER_NAMES = createNameMap(OTHER_ABBREVIATIONS);
+export const UNIT_ABBREVIATIONS = Object.keys(UNITS);
+export const ABBREVIATIONS = [...UNIT_ABBREVIATIONS, ...Object.keys(OTHER_ABBREVIATIONS)];
 
-export const UNIT_ABBREVIATIONS = [...UNIT_NAMES.keys()];
-export const ABBREVIATIONS = [...UNIT_ABBREVIATIONS, ...OTHER_NAMES.keys()];
-
+/** Returns each name of `abbreviation`, which is one of `ABBREVIATIONS`, in plural and singular. */
 export function spellAbbreviation(abbreviation: string): string[] {
-  return [...(UNIT_NAMES.get(abbreviation) ?? []), ...(OTHER_NAMES.get(abbreviation) ?? [])];
+  const names = [...(UNITS[abbreviation] ?? []), ...(OTHER_ABBREVIATIONS[abbreviation] ?? [])];
+  return names.flatMap((name) => [inflectName(name, 2), inflectName(name, 1)]);
 }
 
 /** `unit` is an abbreviation ("kg"), or a name that is already spelled out ("kilos"). */
-export function spellUnit(unit: string): string[] {
-  return UNIT_NAMES.get(unit) ?? inflectName(unit.replace(/s?$/, '(s)'));
+export function spellUnit(unit: string, quantity: number): string[] {
+  const names = UNITS[unit] ?? [unit.replace(/s?$/, '(s)')];
+  return names.map((name) => inflectName(name, quantity));
 }
 
-function createNameMap(names: Record<string, string[]>): Map<string, string[]> {
-  return new Map(Object.entries(names).map(([key, forms]) => [key, forms.flatMap(inflectName)]));
-}
-
-function inflectName(name: string): string[] {
-  return [name.replace(/\(s\)/g, 's'), name.replace(/\(s\)/g, '')];
+/** The French plural starts at 2. */
+function inflectName(name: string, quantity: number): string {
+  return name.replace(/\(s\)/g, quantity >= 2 ? 's' : '');
 }

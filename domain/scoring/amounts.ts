@@ -5,7 +5,7 @@ const CURRENCY_PATTERN = /^(?:[€$£]|eur|dollar)/;
 
 /** Spells a decimal with its unit, which speech often puts in the middle: "un mètre vingt". */
 export function spellAmount(integerText: string, fractionDigits: string, unit: string): string[] {
-  const unitNames = spellUnit(unit);
+  const unitNames = spellUnit(unit, Number(integerText.replace(/\D/g, '')));
   const isPrice = CURRENCY_PATTERN.test(unit) && fractionDigits.length <= 2;
   return [
     ...(isPrice ? spellPrice : spellMeasure)(integerText, fractionDigits, unitNames),
@@ -15,8 +15,9 @@ export function spellAmount(integerText: string, fractionDigits: string, unit: s
 
 function spellPrice(integerText: string, fractionDigits: string, unitNames: string[]): string[] {
   const wholeForms = combineForms(spellInteger(integerText), unitNames);
-  const centCounts = spellInteger(fractionDigits.padEnd(2, '0'));
-  const centForms = combineForms(centCounts, spellUnit('centime'));
+  const centDigits = fractionDigits.padEnd(2, '0');
+  const centCounts = spellInteger(centDigits);
+  const centForms = combineForms(centCounts, spellUnit('centime', Number(centDigits)));
   return [
     ...combineForms(wholeForms, centCounts),
     ...combineForms(wholeForms, ['', 'et'], centForms),
