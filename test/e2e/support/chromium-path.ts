@@ -1,0 +1,17 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser'];
+
+/** Returns `CHROMIUM_PATH` if it is set, otherwise the first Chromium executable on `PATH`. */
+export function findChromiumPath(): string {
+  if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
+
+  const executablePath = (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
+    .find(existsSync);
+  if (!executablePath)
+    throw new Error('Chromium not found on PATH: install it or set CHROMIUM_PATH');
+  return executablePath;
+}
