@@ -1,11 +1,35 @@
 import { screen } from '@testing-library/react-native';
 
 import { colors } from '@/constants/theme';
-import { openTab, pressButton, selectOption, slideSpeed, toggleFeedback } from '@/test/app/actions';
+import type { Settings } from '@/domain/settings/settings';
+import { loadSettings } from '@/services/database/settings.queries';
+import {
+  clearAllHistory,
+  openCharts,
+  openTab,
+  pressButton,
+  scrollList,
+  selectOption,
+  slideSpeed,
+  toggleFeedback,
+  typeClearConfirmation,
+} from '@/test/app/actions';
 import { advanceTime, advanceUntil } from '@/test/app/clock';
-import { getButton, getFeedbackSwitch, getWordStyles, querySessionRows } from '@/test/app/elements';
-import { FIRST_USER_LINE, LINES } from '@/test/app/fixtures';
-import { launchApp, renderApp } from '@/test/app/launch';
+import {
+  getButton,
+  getFeedbackSwitch,
+  getHeading,
+  getWordStyles,
+  querySessionRows,
+} from '@/test/app/elements';
+import {
+  createScoredSession,
+  FIRST_USER_LINE,
+  LINES,
+  SCENARIO,
+  USER_LINES,
+} from '@/test/app/fixtures';
+import { launchApp, openStoredDatabase, relaunchApp, renderApp } from '@/test/app/launch';
 import {
   advanceToCapture,
   advanceToClipEnd,
@@ -16,9 +40,42 @@ import {
   startPractice,
   toggleLoop,
 } from '@/test/app/practice';
+import { countRows, selectRows } from '@/test/database/test-database';
 import { createFakeServices, type FakeServices } from '@/test/fakes';
 
 let services: FakeServices;
+
+describe('Acceptance check 1: fresh install', () => {
+  beforeEach(async () => {
+    await renderApp();
+    await pressButton('Get started');
+  });
+
+  it('shows the empty state of History', async () => {
+    await openTab('History');
+
+    expect(getHeading('No sessions yet')).toBeOnTheScreen();
+  });
+
+  it('shows the empty state of Progress', async () => {
+    await openTab('Progress');
+
+    expect(getHeading('Finish a session to see progress.')).toBeOnTheScreen();
+  });
+
+  it('lists all four categories in Scenarios', async () => {
+    const headings = new Set<string>();
+
+    for (let offset = 0; offset <= 4500; offset += 900) {
+      await scrollList(offset);
+      screen.getAllByRole('heading').forEach((heading) => headings.add(heading.props.children));
+    }
+
+    expect([...headings]).toEqual(
+      expect.arrayContaining(['Job interview', 'Workplace', 'Travel', 'Everyday']),
+    );
+  });
+});
 
 describe('Acceptance check 2: microphone denied at onboarding', () => {
   beforeEach(async () => {
@@ -166,6 +223,36 @@ describe('Acceptance check 7: "je voudrais cafÃ©" heard for "Je voudrais un cafÃ
   });
 });
 
+describe('Acceptance check 8: complete a scenario', () => {
+  beforeEach(async () => {
+    await launchApp({ settings: { delaySec: 0.5 } });
+    await startPractice();
+    await completeSession();
+  });
+
+  it('opens the session summary', () => {
+    const lineCount = USER_LINES.length;
+
+    expect(screen.getByLabelText(`Lines: ${lineCount} of ${lineCount}`)).toBeOnTheScreen();
+  });
+
+  it('lists the session in History as completed', async () => {
+    await pressButton('Done');
+
+    await openTab('History');
+
+    expect(querySessionRows()[0]).toHaveAccessibleName(/Completed/);
+  });
+
+  it("adds today's point to the Progress chart", async () => {
+    await pressButton('Done');
+
+    await openCharts();
+
+    expect(screen.getByRole('img', { name: /Today: practised without a score/ })).toBeOnTheScreen();
+  });
+});
+
 describe('Acceptance check 9: airplane mode', () => {
   it('saves a fully scored session without a network request', async () => {
     const requestNetwork = jest.fn();
@@ -184,5 +271,78 @@ describe('Acceptance check 9: airplane mode', () => {
     expect(services.audioPlayer.requests.map(({ line }) => line)).toEqual(LINES);
     expect(querySessionRows()[0]).toHaveAccessibleName(/Completed, score 100$/);
     expect(requestNetwork).not.toHaveBeenCalled();
+  });
+});
+
+// The swipe needs real layout, so a browser test covers it. These press the action that it reveals.
+describe('Acceptance check 10: delete one history row', () => {
+  beforeEach(async () => {
+    const otherSession = { ...createScoredSession('je', 1), id: 'other', scenarioTitle: 'Autre' };
+    services = await launchApp({ sessions: [otherSession, createScoredSession('je voudrais')] });
+    await openTab('History');
+    await pressButton(`Delete ${SCENARIO.title}`);
+    await pressButton('Delete session');
+  });
+
+  it('removes only that row', () => {
+    expect(querySessionRows()).toHaveLength(1);
+    expect(querySessionRows()[0]).toHaveAccessibleName(/^Autre, /);
+  });
+
+  it('removes only its attempts from storage', async () => {
+    const database = await openStoredDatabase(services);
+
+    const rows = await selectRows(database, 'SELECT session_id FROM line_attempts');
+
+    expect(rows).toEqual([{ session_id: 'other' }]);
+  });
+});
+
+describe('Acceptance check 11: kill the app mid-session', () => {
+  it.each([
+    { elapsedMinutes: 31, status: 'Abandoned' },
+    { elapsedMinutes: 29, status: 'In progress' },
+  ])('shows $status after $elapsedMinutes minutes', async ({ elapsedMinutes, status }) => {
+    services = await launchAtUserLine();
+    await advanceToResult(services);
+
+    await relaunchApp(services, elapsedMinutes);
+    await openTab('History');
+
+    expect(querySessionRows()[0]).toHaveAccessibleName(new RegExp(status));
+  });
+});
+
+describe('Acceptance check 12: clear all history', () => {
+  const settings: Settings = {
+    mode: 'simultaneous',
+    delaySec: 1.5,
+    speed: 0.8,
+    advance: 'manual',
+    feedbackEnabled: true,
+    onboarded: true,
+    textVisibility: 'partial',
+  };
+
+  beforeEach(async () => {
+    services = await launchApp({ settings, sessions: [createScoredSession('je voudrais')] });
+  });
+
+  it.each(['', 'delete', 'DELETED'])('keeps the button disabled for "%s"', async (text) => {
+    await typeClearConfirmation(text);
+
+    expect(getButton('Clear')).toBeDisabled();
+  });
+
+  it('deletes every session after "DELETE"', async () => {
+    await clearAllHistory();
+
+    expect(await countRows(await openStoredDatabase(services), 'sessions')).toBe(0);
+  });
+
+  it('leaves the settings unchanged', async () => {
+    await clearAllHistory();
+
+    expect(await loadSettings(await openStoredDatabase(services))).toEqual(settings);
   });
 });
