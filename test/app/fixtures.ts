@@ -7,7 +7,6 @@ import type { TestSession } from '@/test/database/test-database';
 export const SCENARIO = getScenario('cafe_order');
 export const LINES = getScenarioLines(SCENARIO.id);
 export const USER_LINES = LINES.filter((line) => line.speaker === 'user');
-export const FIRST_LINE = LINES[0]!;
 /** "Je voudrais un café." */
 export const FIRST_USER_LINE = LINES[1]!;
 
