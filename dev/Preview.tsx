@@ -1,6 +1,6 @@
-import tw from '@/lib/tw';
 import { useWindowDimensions, View } from 'react-native';
 
+import tw from '@/lib/tw';
 
 import { PreviewApp } from './PreviewApp';
 import { PreviewPanel } from './PreviewPanel';

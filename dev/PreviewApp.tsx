@@ -1,11 +1,11 @@
+import { useEffect, useState } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { useStore } from 'zustand';
 
 import App from '@/app/App';
 import { colors } from '@/constants/theme';
 import tw from '@/lib/tw';
 import type { Services } from '@/services/services.types';
-import { useEffect, useState } from 'react';
-import { ActivityIndicator } from 'react-native';
-import { useStore } from 'zustand';
 
 import { getPlayedLine, previewAudioAssets, previewAudioPlayer } from './preview-audio';
 import { previewDatabaseDriver, replaceHistory } from './preview-database';

@@ -1,8 +1,8 @@
-import { Chip, Typography } from '@/components/ui';
-import tw from '@/lib/tw';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { Chip, Typography } from '@/components/ui';
+import tw from '@/lib/tw';
 
 import { PREVIEW_CHOICES, PREVIEW_OPTION_NAMES, previewStore } from './preview-store';
 

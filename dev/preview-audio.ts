@@ -1,9 +1,9 @@
+import { Asset } from 'expo-asset';
 
 import { AUDIO_MODULES } from '@/assets/audio-modules';
 import type { AudioAsset, Line } from '@/domain/catalog/catalog.types';
 import { createAudioPlayer } from '@/services/audio/audio-player.service';
 import type { AudioAssets, AudioPlayer } from '@/services/audio/audio.types';
-import { Asset } from 'expo-asset';
 
 import { emitPendingInterruption } from './preview-environment';
 import { previewStore } from './preview-store';

@@ -1,3 +1,8 @@
+import { setHours } from 'date-fns/setHours';
+import { startOfDay } from 'date-fns/startOfDay';
+import { subDays } from 'date-fns/subDays';
+import { subMinutes } from 'date-fns/subMinutes';
+
 import { getScenarioLines, SCENARIOS } from '@/domain/catalog/catalog';
 import type { Level, Line } from '@/domain/catalog/catalog.types';
 import { PASS_SCORE } from '@/domain/progress/pass-score';
@@ -6,10 +11,6 @@ import type { HeardWord } from '@/domain/scoring/scoring.types';
 import { toLocalDate } from '@/domain/session/local-date';
 import type { LineAttempt, Session } from '@/domain/session/session.types';
 import type { Database, SqlConnection } from '@/services/database/database.types';
-import { setHours } from 'date-fns/setHours';
-import { startOfDay } from 'date-fns/startOfDay';
-import { subDays } from 'date-fns/subDays';
-import { subMinutes } from 'date-fns/subMinutes';
 
 export const SAMPLE_HISTORY_KINDS = [
   'oneDay',

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-const REGULAR_MIN_HEIGHT = 740;
+const REGULAR_MIN_HEIGHT = 770;
 
 /** Whether the window is short relative to the font scale, which selects denser layouts. */
 export function useIsCompact(): boolean {

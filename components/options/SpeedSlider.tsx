@@ -14,21 +14,35 @@ interface SpeedSliderProps {
 }
 
 export function SpeedSlider({ speed, onChange, style }: SpeedSliderProps) {
+  const { min, max, step } = SPEED_RANGE;
   return (
     <View style={[tw`flex-row items-center gap-2`, style]}>
-      <Slider
-        accessibilityLabel="Speed"
-        accessibilityValue={{ text: formatSpeed(speed) }}
-        minimumValue={SPEED_RANGE.min}
-        maximumValue={SPEED_RANGE.max}
-        step={SPEED_RANGE.step}
-        value={speed}
-        onValueChange={onChange}
-        minimumTrackTintColor={colors.primary}
-        maximumTrackTintColor={colors.border}
-        thumbTintColor={colors.foreground}
-        style={tw`h-11 flex-1`}
-      />
+      {/* The library's iOS view has no adjustable trait, so VoiceOver operates this wrapper. */}
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        aria-label="Speed"
+        aria-valuetext={formatSpeed(speed)}
+        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+        onAccessibilityAction={({ nativeEvent }) =>
+          onChange(nativeEvent.actionName === 'increment' ? speed + step : speed - step)
+        }
+        style={tw`flex-1`}
+      >
+        <Slider
+          importantForAccessibility="no-hide-descendants"
+          tapToSeek
+          minimumValue={min}
+          maximumValue={max}
+          step={step}
+          value={speed}
+          onValueChange={onChange}
+          minimumTrackTintColor={colors.primary}
+          maximumTrackTintColor={colors.border}
+          thumbTintColor={colors.foreground}
+          style={tw`h-11`}
+        />
+      </View>
       <Typography
         variant="label"
         maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}

@@ -8,7 +8,8 @@ import type { AttemptResult } from '@/domain/practice/practice.types';
 import { markTranscript } from '@/domain/scoring';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import tw from '@/lib/tw';
-import { describeScore } from '@/utils/describeScore';
+
+import { describeScore } from './describe-score';
 
 interface ResultProps {
   lineText: string;

@@ -11,8 +11,8 @@ import tw from '@/lib/tw';
 
 import { ComparisonButtons } from './ComparisonButtons';
 import { CurrentLine } from './CurrentLine';
-import { selectBanner } from './practice-banners';
 import { LineContext } from './LineContext';
+import { selectBanner } from './practice-banners';
 import { ResultCard } from './ResultCard';
 import { SpeakerLabel } from './SpeakerLabel';
 import { TurnPrompt } from './TurnPrompt';

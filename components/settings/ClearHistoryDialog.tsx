@@ -23,7 +23,7 @@ export function ClearHistoryDialog({ onClose }: ClearHistoryDialogProps) {
     <Dialog
       title="Clear all history?"
       message={`Every session, score and your streak will be gone for good. Your settings stay. ${prompt}.`}
-      onDismiss={onClose}
+      onDismiss={() => !isDeleting && onClose()}
       // On Android, `autoFocus` runs before the dialog has window focus and opens no keyboard.
       onShow={() => inputRef.current?.focus()}
     >

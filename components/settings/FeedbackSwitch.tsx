@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { Button, Toggle, Typography } from '@/components/ui';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFeedbackSetting } from '@/hooks/useFeedbackSetting';
 import tw from '@/lib/tw';
 import type { RecognizerReadiness } from '@/services/recognizer/recognizer.types';
@@ -55,6 +56,7 @@ export function FeedbackSwitch({ isOnboarding = false }: FeedbackSwitchProps) {
   const isReady = readiness === 'ready';
   const adviceTable = isOnboarding ? ONBOARDING_ADVICE : SETTINGS_ADVICE;
   const advice = readiness && !isReady ? adviceTable[readiness] : null;
+  useAnnouncement(advice?.message ?? null);
 
   return (
     <View style={tw`gap-2.5`}>
@@ -72,7 +74,7 @@ export function FeedbackSwitch({ isOnboarding = false }: FeedbackSwitchProps) {
         <Toggle label={LABEL} isOn={isOn} onChange={setIsOn} />
       </View>
       {advice && (
-        <Typography role="alert" aria-live="polite" variant="detail" color="weak">
+        <Typography role="alert" variant="detail" color="weak">
           {advice.message}
         </Typography>
       )}

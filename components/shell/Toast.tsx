@@ -1,5 +1,3 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -7,14 +5,13 @@ import { useStore } from 'zustand';
 import { Icon, Typography } from '@/components/ui';
 import { durationsMs } from '@/constants/theme';
 import { useRuntime } from '@/contexts/RuntimeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import tw from '@/lib/tw';
 
 export function Toast() {
   const message = useStore(useRuntime().toastStore, (state) => state.message);
   const insets = useSafeAreaInsets();
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   if (!message) return null;
   return (

@@ -5,7 +5,11 @@ import type {
   UnscoredResult,
 } from '@/domain/practice/practice.types';
 import { scoreLine } from '@/domain/scoring';
-import { type RecognitionResult, RecognizerError } from '@/services/recognizer/recognizer.types';
+import {
+  type RecognitionResult,
+  type Recognizer,
+  RecognizerError,
+} from '@/services/recognizer/recognizer.types';
 
 import { throwIfCancelled, type Turn } from './turn';
 
@@ -20,8 +24,12 @@ interface Capture {
   finish(): Promise<AttemptResult>;
 }
 
-/** The scorer builds its indexes on first use, which would otherwise delay the first result. */
-export function initializeScorer({ text }: Line): void {
+/**
+ * Does the one-time work that would otherwise delay the first capture and result: Android's query
+ * for installed languages, and the construction of the scorer's indexes.
+ */
+export function prepareCapture(recognizer: Recognizer, { text }: Line): void {
+  void recognizer.getReadiness();
   scoreLine(text, [{ w: text, confidence: null }]);
 }
 

@@ -13,7 +13,7 @@ import type { PracticeEvent, PracticeState, TurnResult } from '@/domain/practice
 import type { AppRuntime } from '@/store/app-runtime';
 import { verifyScenarioAudio } from '@/store/scenario-audio';
 
-import { initializeScorer } from './capture';
+import { prepareCapture } from './capture';
 import { type RunningTurn, startTurn } from './running-turn';
 import { createSessionWriter } from './session-writer';
 import { createStopwatch } from './stopwatch';
@@ -118,7 +118,7 @@ export function createPracticeController(
     // The first attempt repeats a failed insert and reports its own failure.
     writer.saveStart().catch(() => undefined);
     void verifyScenarioAudio(runtime, plan.scenarioId);
-    if (isFeedbackEnabled) initializeScorer(getCurrentLine(store.getState()));
+    if (isFeedbackEnabled) prepareCapture(recognizer, getCurrentLine(store.getState()));
 
     return () => {
       requestPause();

@@ -1,3 +1,4 @@
+import Slider from '@react-native-community/slider';
 import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
@@ -28,7 +29,7 @@ export async function toggleFeedback(): Promise<void> {
 }
 
 export async function slideSpeed(speed: number): Promise<void> {
-  await fireEventAsync(screen.getByLabelText('Speed'), 'valueChange', speed);
+  await fireEventAsync(screen.UNSAFE_getByType(Slider), 'valueChange', speed);
 }
 
 export async function openTab(name: 'Scenarios' | 'Progress' | 'History'): Promise<void> {

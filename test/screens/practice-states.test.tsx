@@ -271,4 +271,15 @@ describe('Announcements', () => {
       ]);
     },
   );
+
+  it('reads out a banner once the turn has ended', async () => {
+    services.audioEnvironment.areHeadphonesConnected = false;
+    await launchAtUserLine({ services, settings: { mode: 'simultaneous', advance: 'manual' } });
+
+    await advanceToResult(services);
+
+    expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls).toEqual([
+      [expect.stringMatching(/^Connect headphones/)],
+    ]);
+  });
 });

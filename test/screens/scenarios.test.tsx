@@ -106,6 +106,16 @@ describe('Start sheet', () => {
     expect(getOption('Manual')).toBeChecked();
   });
 
+  it('lets a screen reader adjust the speed', async () => {
+    const slider = screen.getByRole('adjustable', { name: 'Speed' });
+
+    await fireEventAsync(slider, 'accessibilityAction', {
+      nativeEvent: { actionName: 'increment' },
+    });
+
+    expect(slider).toHaveAccessibilityValue({ text: '0.9×' });
+  });
+
   it('starts Practice with a changed option', async () => {
     await slideSpeed(1.2);
 
