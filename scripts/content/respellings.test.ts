@@ -9,6 +9,14 @@ describe('respellText', () => {
     expect(respellText('Sachez-le.')).toBe('Sachez-le.');
   });
 
+  it('respells a phrase', () => {
+    expect(respellText('À tout à l’heure.')).toBe('À tout t’à l’heure.');
+  });
+
+  it.each(['Surtout à midi.', 'Tout autour.'])('ignores a phrase inside a word: %s', (text) => {
+    expect(respellText(text)).toBe(text);
+  });
+
   it('keeps a homograph in a sentence', () => {
     expect(respellText('Il est à l’est.')).toBe('Il est à l’est.');
   });
