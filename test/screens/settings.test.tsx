@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { openDatabase } from '@/services/database/database';
 import type { RecognizerReadiness } from '@/services/recognizer/recognizer.types';
 import {
   pressButton,
@@ -10,13 +9,12 @@ import {
   typeClearConfirmation,
 } from '@/test/app/actions';
 import { advanceTime } from '@/test/app/clock';
-import { delayStatements, failStatements } from '@/test/app/database-faults';
+import { delayStatements } from '@/test/app/database-faults';
 import {
   getButton,
   getFeedbackSwitch,
   getHeading,
   getOption,
-  getTab,
   queryHeading,
 } from '@/test/app/elements';
 import { launchApp, relaunchApp, renderApp } from '@/test/app/launch';
