@@ -51,7 +51,7 @@ export default function Navigation() {
   });
 
   return (
-    <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
+    <NavigationContainer theme={NAVIGATION_THEME}>
       {/* From iOS 26 a back swipe starts anywhere by default, which competes with the slider. */}
       <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
         {settings.onboarded ? (

@@ -16,7 +16,7 @@ export default function OnboardingScreen() {
   const cardHeightRef = useRef(Infinity);
 
   /** The card grows when it shows a note, which could otherwise be below the visible area. */
-  function revealGrownCard({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+  function handleCardLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     if (layout.height > cardHeightRef.current) scrollViewRef.current?.scrollToEnd();
     cardHeightRef.current = layout.height;
   }
@@ -37,7 +37,7 @@ export default function OnboardingScreen() {
           Hear it. Say it.{'\n'}Stop freezing.
         </Typography>
         <MethodSteps />
-        <Card onLayout={revealGrownCard} style={tw.style('py-3', !isCompact && 'mt-8')}>
+        <Card onLayout={handleCardLayout} style={tw.style('py-3', !isCompact && 'mt-8')}>
           <FeedbackSwitch isOnboarding />
         </Card>
       </ScrollView>

@@ -4,7 +4,6 @@ import { planRetry } from '@/domain/practice/practice-plan';
 import type { SessionSummary } from '@/domain/session/session-summary';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useSessionSummary } from '@/hooks/useScreenQueries';
-import { useSettings } from '@/hooks/useSettings';
 import tw from '@/lib/tw';
 import type { StackScreenProps } from '@/types/navigation.types';
 
@@ -13,17 +12,13 @@ export default function SessionSummaryScreen({
   navigation,
 }: StackScreenProps<'SessionSummary'>) {
   const { sessionId, options } = route.params;
-  const { settings } = useSettings();
   const isCompact = useIsCompact();
   const query = useSessionSummary(sessionId);
   const summary = query.status === 'ready' ? query.data : null;
   const canRetry = summary !== null && summary.weakLineIds.length > 0;
 
   function retryWeakLines({ session, weakLineIds }: SessionSummary): void {
-    navigation.replace(
-      'Practice',
-      planRetry(session.scenarioId, weakLineIds, { ...settings, ...options }),
-    );
+    navigation.replace('Practice', planRetry(session.scenarioId, weakLineIds, options));
   }
 
   return (

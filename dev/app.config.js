@@ -5,5 +5,5 @@ module.exports = {
   slug: 'replique-preview',
   version: expo.version,
   platforms: ['web'],
-  web: { favicon: '../assets/images/icon.png' },
+  web: { favicon: require.resolve('../assets/images/icon.png') },
 };

@@ -15,4 +15,8 @@ window.addEventListener(
   { capture: true },
 );
 
+// React Navigation would replace the title, which says that the microphone is simulated.
+const { title } = document;
+Object.defineProperty(document, 'title', { get: () => title, set: () => {} });
+
 registerRootComponent(Preview);

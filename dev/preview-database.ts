@@ -1,10 +1,10 @@
 import { openDatabase } from '@/services/database/database';
 import type { DatabaseDriver, SqlConnection } from '@/services/database/database.types';
+import { clearHistory } from '@/services/database/deletion.queries';
 import { expoSqliteDriver } from '@/services/database/expo-sqlite-driver';
-import { clearHistory } from '@/services/database/session.queries';
 
 import { type PreviewOptions, previewStore } from './preview-store';
-import { insertSampleHistory } from './sample-history';
+import { insertSampleHistory } from './sample-history/insert-history';
 
 const SLOW_READ_MS = 1000;
 

@@ -1,9 +1,9 @@
-import type { AudioEnvironment, InterruptionCause } from '@/services/audio/audio.types';
+import type { AudioEnvironment } from '@/services/audio/audio.types';
 
 import { Emitter } from './emitter';
 import { previewStore } from './preview-store';
 
-const interruptions = new Emitter<InterruptionCause>();
+const interruptions = new Emitter();
 
 /** Emits the selected interruption, if any, and resets the selection. */
 export function emitPendingInterruption(): void {
@@ -13,7 +13,7 @@ export function emitPendingInterruption(): void {
     interruption: 'none',
     headphones: interruption === 'unplug' ? 'off' : headphones,
   });
-  interruptions.emit(interruption);
+  interruptions.emit();
 }
 
 previewStore.subscribe(emitPendingInterruption);

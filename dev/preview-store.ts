@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { SAMPLE_HISTORY_KINDS } from './sample-history';
+import { SAMPLE_HISTORY_KINDS } from './sample-history/plans';
 
 /** Each key is a URL parameter and a row of the panel; the first value is the default. */
 export const PREVIEW_CHOICES = {

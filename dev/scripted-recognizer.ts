@@ -4,7 +4,8 @@ import {
   RecognizerError,
   type RecognizerReadiness,
 } from '@/services/recognizer/recognizer.types';
-import { waitForTimeout } from '@/utils/waitForTimeout';
+import { joinWords } from '@/services/recognizer/transcript';
+import { waitForTimeout } from '@/utils/wait-for-timeout';
 
 import { Emitter } from './emitter';
 import type { PlayedLine } from './preview-audio';
@@ -69,7 +70,7 @@ export function createScriptedRecognizer(getPlayedLine: () => PlayedLine | null)
     async stop() {
       speechController.abort();
       if (heardWords.length === 0) throw new RecognizerError('nospeech');
-      const text = heardWords.map((word) => word.w).join(' ');
+      const text = joinWords(heardWords);
       // The model clip substitutes for the recording.
       return { text, words: heardWords, recordingUri: getPlayedLine()?.uri ?? null };
     },

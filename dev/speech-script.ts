@@ -6,7 +6,7 @@ import type { HeardWord } from '@/domain/scoring/scoring.types';
 const RECOGNITION_LAG_MS = 250;
 
 /** Words that learners commonly pronounce like another word. */
-const CONFUSIONS: Record<string, string> = {
+export const CONFUSIONS: Record<string, string> = {
   de: 'des',
   deux: 'des',
   dessus: 'dessous',

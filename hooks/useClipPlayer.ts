@@ -5,7 +5,7 @@ import { useRuntime } from '@/contexts/RuntimeContext';
 import type { Clip } from '@/domain/catalog/clips';
 import { GAP_MS } from '@/domain/practice/turn-timing';
 import type { PlaybackOutcome } from '@/services/audio/audio.types';
-import { waitForTimeout } from '@/utils/waitForTimeout';
+import { waitForTimeout } from '@/utils/wait-for-timeout';
 
 import { useAppStateChange } from './useAppStateChange';
 import { useShowToast } from './useShowToast';

@@ -1,5 +1,5 @@
 import { openSettings } from 'expo-linking';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useRuntime } from '@/contexts/RuntimeContext';
 import type { RecognizerReadiness } from '@/services/recognizer/recognizer.types';
@@ -13,6 +13,7 @@ const REFUSING_STATES: RecognizerReadiness[] = [
   'permissionNeeded',
   'permissionBlocked',
   'unsupported',
+  'checkFailed',
 ];
 
 export interface FeedbackSetting {
@@ -30,6 +31,7 @@ export function useFeedbackSetting(): FeedbackSetting {
   const showToast = useShowToast();
   const [readiness, setReadiness] = useState<RecognizerReadiness | null>(null);
   const [request, setRequest] = useState<'idle' | 'pending' | 'refused'>('idle');
+  const isCancelledRef = useRef(false);
 
   useEffect(() => {
     void recognizer.getReadiness().then(setReadiness);
@@ -49,16 +51,24 @@ export function useFeedbackSetting(): FeedbackSetting {
   }
 
   async function enableFeedback(): Promise<void> {
+    isCancelledRef.current = false;
     setRequest('pending');
     if ((await recognizer.getReadiness()) !== 'unsupported') {
       // The readiness check below reports a failed request as a missing permission.
       await recognizer.requestPermission().catch(() => undefined);
     }
-    completeRequest(await recognizer.getReadiness());
+    const currentReadiness = await recognizer.getReadiness();
+    if (!isCancelledRef.current) completeRequest(currentReadiness);
+  }
+
+  function disableFeedback(): void {
+    isCancelledRef.current = true;
+    setRequest('idle');
+    updateSettings({ feedbackEnabled: false });
   }
 
   function performNextStep(): Promise<void> {
-    if (readiness === 'permissionNeeded') return enableFeedback();
+    if (readiness === 'permissionNeeded' || readiness === 'checkFailed') return enableFeedback();
     if (readiness === 'languageInstallable') return installLanguage();
     return openSettings();
   }
@@ -73,7 +83,7 @@ export function useFeedbackSetting(): FeedbackSetting {
   return {
     isOn: settings.feedbackEnabled || request === 'pending',
     readiness: hasReport ? readiness : null,
-    setIsOn: (isOn) => (isOn ? void enableFeedback() : updateSettings({ feedbackEnabled: false })),
+    setIsOn: (isOn) => (isOn ? void enableFeedback() : disableFeedback()),
     resolveReadiness: () =>
       void performNextStep().catch(() =>
         showToast("Your phone couldn't do that. Try again later."),

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useRuntime } from '@/contexts/RuntimeContext';
-import { clearHistory, deleteSession } from '@/services/database/session.queries';
+import { clearHistory, deleteSession } from '@/services/database/deletion.queries';
 
 import { useShowToast } from './useShowToast';
 

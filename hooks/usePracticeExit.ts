@@ -22,7 +22,7 @@ export function usePracticeExit(isResumed: boolean): PracticeExit {
   const showToast = useShowToast();
   const { sessionId, store, dispatch } = usePracticeController();
   const outcome = usePracticeState((state) => state.outcome);
-  const [confirmation, setConfirmation] = useState<{ wasRunning: boolean } | null>(null);
+  const [confirmation, setConfirmation] = useState<{ wasMidTurn: boolean } | null>(null);
 
   function confirmExit(): void {
     setConfirmation(null);
@@ -31,7 +31,7 @@ export function usePracticeExit(isResumed: boolean): PracticeExit {
 
   function cancelExit(): void {
     setConfirmation(null);
-    if (confirmation?.wasRunning) dispatch({ type: 'playRequested' });
+    if (confirmation?.wasMidTurn) dispatch({ type: 'playRequested' });
   }
 
   usePreventRemove(outcome === null, () => {
@@ -39,7 +39,7 @@ export function usePracticeExit(isResumed: boolean): PracticeExit {
     if (hasEnded(state)) return;
     if (state.attemptCount === 0 && !isResumed) return confirmExit();
     dispatch({ type: 'pauseRequested' });
-    setConfirmation({ wasRunning: isRunning(state) });
+    setConfirmation({ wasMidTurn: isRunning(state) && state.result === null });
   });
 
   useEffect(() => {

@@ -2,12 +2,14 @@ import { useCallback, useRef, useState } from 'react';
 
 import { useRuntime } from '@/contexts/RuntimeContext';
 import type { Session } from '@/domain/session/session.types';
-import { type HistoryPage, loadHistoryPage } from '@/services/database/history.queries';
+import {
+  DEFAULT_PAGE_SIZE,
+  type HistoryPage,
+  loadHistoryPage,
+} from '@/services/database/history.queries';
 
 import { type Query, useDatabaseQuery } from './useDatabaseQuery';
 import { useShowToast } from './useShowToast';
-
-const PAGE_SIZE = 30;
 
 interface SessionHistory {
   query: Query<Session[]>;
@@ -23,7 +25,7 @@ export function useSessionHistory(): SessionHistory {
   const { database } = useRuntime();
   const showToast = useShowToast();
   // A reload fetches as many rows as were loaded, so that the list keeps its scroll position.
-  const rowCountRef = useRef(PAGE_SIZE);
+  const rowCountRef = useRef(DEFAULT_PAGE_SIZE);
   const firstPageQuery = useDatabaseQuery(
     useCallback(() => loadHistoryPage(database, null, rowCountRef.current), [database]),
   );
@@ -41,7 +43,7 @@ export function useSessionHistory(): SessionHistory {
 
   function loadNextPage(): void {
     if (!nextCursor) return;
-    loadHistoryPage(database, nextCursor, PAGE_SIZE).then(appendPage, () =>
+    loadHistoryPage(database, nextCursor).then(appendPage, () =>
       showToast("Couldn't load older sessions."),
     );
   }

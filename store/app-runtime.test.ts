@@ -29,3 +29,14 @@ it('relaunches on a full disk', async () => {
 
   await expect(openRuntime(services)).resolves.toBeDefined();
 });
+
+it('closes the database when the settings cannot be read', async () => {
+  const services = createFakeServices();
+  services.databaseDriver.setStatementListener((sql) => {
+    if (sql.includes('FROM settings')) throw new Error('disk I/O error');
+  });
+
+  await Promise.allSettled([openRuntime(services)]);
+
+  expect(services.databaseDriver.isConnected()).toBe(false);
+});

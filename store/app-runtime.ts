@@ -20,8 +20,12 @@ export async function openRuntime(services: Services): Promise<AppRuntime> {
   void services.recognizer.deleteRecordings();
 
   const database = await openDatabase(services.databaseDriver);
+  const settings = await loadSettings(database).catch(async (error: unknown) => {
+    await database.close();
+    throw error;
+  });
   const toastStore = createToastStore();
-  const settingsStore = createSettingsStore(database, await loadSettings(database), toastStore);
+  const settingsStore = createSettingsStore(database, settings, toastStore);
   const historyStore = createHistoryStore(database);
   await historyStore.getState().recoverSessions();
   return { ...services, database, historyStore, settingsStore, toastStore };

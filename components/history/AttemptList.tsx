@@ -26,9 +26,8 @@ interface AttemptListProps {
 }
 
 /** Virtualized, because a looped line can have hundreds of attempts. */
-export function AttemptList({ detail }: AttemptListProps) {
+export function AttemptList({ detail: { session, attempts } }: AttemptListProps) {
   const bottomPadding = useBottomPadding();
-  const attempts = detail.lines.flatMap((line) => line.attempts);
 
   return (
     <FlashList
@@ -36,9 +35,7 @@ export function AttemptList({ detail }: AttemptListProps) {
       renderItem={renderItem}
       keyExtractor={(attempt) => attempt.id}
       contentContainerStyle={[tw`px-5`, bottomPadding]}
-      ListHeaderComponent={
-        <SessionOverview session={detail.session} attemptCount={attempts.length} />
-      }
+      ListHeaderComponent={<SessionOverview session={session} attemptCount={attempts.length} />}
     />
   );
 }

@@ -35,7 +35,7 @@ export function SessionCard({ session, onPress, onDelete }: SessionCardProps) {
     >
       <ScenarioTile scenarioId={scenarioId} category={scenarioCategory} size={44} />
       <View style={tw`flex-1`}>
-        <Typography variant="subheading" style={tw`text-[16px]`} isFrench>
+        <Typography variant="phrase" isFrench>
           {scenarioTitle}
         </Typography>
         <Typography variant="caption" color="secondary">

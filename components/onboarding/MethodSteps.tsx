@@ -28,10 +28,8 @@ export function MethodSteps() {
         <View key={title} accessible style={tw`flex-row items-center gap-3`}>
           <IconDisc icon={icon} color="primary" diameter={44} />
           <View style={tw`flex-1`}>
-            <Typography variant="label" style={tw`text-[15px]`}>
-              {title}
-            </Typography>
-            <Typography variant="detail" color="secondary" style={tw`text-[13px] leading-[18px]`}>
+            <Typography variant="label">{title}</Typography>
+            <Typography variant="note" color="secondary">
               {detail}
             </Typography>
           </View>

@@ -13,12 +13,10 @@ export function ShadowingExample() {
         style={tw`flex-row items-center gap-3 border-0 bg-background/85 px-5 py-4`}
       >
         <Icon name="volume-high" color="secondary" />
-        <Typography variant="subheading" style={tw`text-[19px]`}>
-          {EXAMPLE_LINE}
-        </Typography>
+        <Typography variant="heading">{EXAMPLE_LINE}</Typography>
       </Bubble>
       <Bubble speaker="user" style={tw`flex-row items-center gap-3 border-0 bg-primary px-5 py-4`}>
-        <Typography variant="subheading" color="onPrimary" style={tw`text-[19px]`}>
+        <Typography variant="heading" color="onPrimary">
           {EXAMPLE_LINE}
         </Typography>
         <Icon name="mic" color="onPrimary" />

@@ -52,9 +52,7 @@ export function ChartCard({
           </Typography>
         </View>
         <View accessible style={tw`-mt-1 items-end`}>
-          <Typography variant="heading" style={tw`text-[24px]`}>
-            {figure}
-          </Typography>
+          <Typography variant="headline">{figure}</Typography>
           <Typography variant="caption" color="secondary">
             {figureCaption}
           </Typography>

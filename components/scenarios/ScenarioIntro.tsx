@@ -37,7 +37,7 @@ export function ScenarioIntro({ scenario }: ScenarioIntroProps) {
       {!isAudioIntact && (
         <Banner
           icon="warning"
-          message="Some audio is damaged and will be skipped. Reinstalling Réplique restores it, but also deletes your history."
+          message="Some audio can't be read and will be skipped. Free some space first. If that doesn't help, reinstall Réplique; this deletes your history."
         />
       )}
       <View style={tw`mt-2 flex-row justify-between gap-3`}>

@@ -45,7 +45,7 @@ export const ScenarioRow = memo(function ScenarioRow({
     >
       <ScenarioTile scenarioId={id} category={category} size={52} />
       <View style={tw`flex-1 gap-1`}>
-        <Typography variant="subheading" style={tw`text-[16px]`} isFrench>
+        <Typography variant="phrase" isFrench>
           {title}
         </Typography>
         <View style={tw`flex-row flex-wrap items-center gap-x-2 gap-y-1`}>

@@ -52,9 +52,7 @@ export function Transcript({
           style={tw.style('max-w-[88%]', line.speaker === 'user' ? 'self-end' : 'self-start')}
         >
           <Bubble speaker={line.speaker} isActive={line.id === activeLineId}>
-            <Typography variant="subheading" style={tw`text-[16px]`}>
-              {line.text}
-            </Typography>
+            <Typography variant="phrase">{line.text}</Typography>
           </Bubble>
         </Touchable>
       ))}

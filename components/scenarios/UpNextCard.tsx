@@ -52,12 +52,7 @@ export function UpNextCard({ upNext }: UpNextCardProps) {
       <Typography variant="overline">
         {heading} · {CATEGORY_STYLES[category].label}
       </Typography>
-      <Typography
-        role="heading"
-        variant="title"
-        style={tw`mt-1 text-[24px] leading-[31px]`}
-        isFrench
-      >
+      <Typography role="heading" variant="headline" style={tw`mt-1`} isFrench>
         {title}
       </Typography>
       <Typography variant="detail">{describeOffer(upNext, settings)}</Typography>

@@ -30,6 +30,10 @@ const SETTINGS_ADVICE: AdviceTable = {
     message:
       'To give scores, your iPhone needs French Dictation. In its Settings, open General, then Keyboard; add French and turn on Dictation.',
   },
+  checkFailed: {
+    message: "Your phone's speech recognition didn't respond.",
+    actionLabel: 'Try again',
+  },
   unsupported: {
     message:
       "This phone can't recognise French offline, so practice runs without scores. Everything else works.",

@@ -6,7 +6,7 @@ import type { SessionSummary } from '@/domain/session/session-summary';
 import { useSettings } from '@/hooks/useSettings';
 import { formatDelay, formatSpeed } from '@/utils/format';
 
-const WORDING = {
+const SUGGESTION_LABELS = {
   delaySec: { title: 'Ready to answer sooner?', noun: 'delay', formatValue: formatDelay },
   speed: { title: 'Ready for faster French?', noun: 'speed', formatValue: formatSpeed },
 };
@@ -23,7 +23,7 @@ export function PaceCard({ summary }: PaceCardProps) {
   if (!suggestion) return null;
 
   const { setting, value } = suggestion;
-  const { title, noun, formatValue } = WORDING[setting];
+  const { title, noun, formatValue } = SUGGESTION_LABELS[setting];
   if (settings[setting] === value) {
     return (
       <InfoCard

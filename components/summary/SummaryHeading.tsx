@@ -19,7 +19,6 @@ function describeBestScore({ bestScoreOutcome, previousBestScore }: SessionSumma
     case 'retry':
       return "Retries don't count towards your best score.";
     case 'partly_scored':
-    case 'not_completed':
       return "Some lines had no score, so this doesn't count as a best.";
     case 'new_best':
     case 'unscored':

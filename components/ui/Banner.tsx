@@ -18,11 +18,7 @@ export function Banner({ icon, message }: BannerProps) {
       style={tw`flex-row items-center gap-3 rounded-card bg-weak/12 px-3.5 py-2.5`}
     >
       <Icon name={icon} color="weak" />
-      <Typography
-        variant="detail"
-        maxFontSizeMultiplier={1.5}
-        style={tw`flex-1 text-[13px] leading-[18px]`}
-      >
+      <Typography variant="note" maxFontSizeMultiplier={1.5} style={tw`flex-1`}>
         {message}
       </Typography>
     </View>

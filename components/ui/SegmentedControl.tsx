@@ -44,12 +44,11 @@ export function SegmentedControl<Value extends string>({
             )}
           >
             <Typography
-              variant="label"
+              variant="segment"
               color={option === value ? 'foreground' : 'secondary'}
               numberOfLines={1}
               adjustsFontSizeToFit
               maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}
-              style={tw`text-[13px]`}
             >
               {optionLabels[option]}
             </Typography>

@@ -50,10 +50,11 @@ export function Sheet({ title, onClose, children }: SheetProps) {
         onClose={onClose}
         backdropComponent={SheetBackdrop}
         backgroundStyle={tw`rounded-b-none rounded-t-sheet border border-b-0 border-border bg-card`}
+        handleStyle={tw`h-11 justify-center`}
         handleIndicatorStyle={tw`h-1 w-10 bg-secondary/50`}
       >
         <BottomSheetScrollView>
-          <View style={[tw`px-5 pt-2`, bottomPadding]}>
+          <View style={[tw`px-5`, bottomPadding]}>
             <Typography role="heading" variant="heading" style={tw`mb-3`}>
               {title}
             </Typography>

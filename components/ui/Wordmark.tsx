@@ -20,7 +20,7 @@ export function Wordmark() {
           strokeLinecap="round"
         />
       </Svg>
-      <Typography variant="title" allowFontScaling={false} style={tw`text-[24px]`} isFrench>
+      <Typography variant="headline" allowFontScaling={false} isFrench>
         Réplique
       </Typography>
     </View>

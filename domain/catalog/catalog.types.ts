@@ -43,7 +43,7 @@ export interface Line extends AudioAsset {
 }
 
 /** One audio file in which each distinct word of a scenario's user lines is spoken alone. */
-export interface WordTrack extends AudioAsset {
+interface WordTrack extends AudioAsset {
   /** Keyed by `toWordKey(displayWord.text)`. */
   ranges: Record<string, TimeRange>;
 }

@@ -25,11 +25,11 @@ it('plans a new scenario with the default options', () => {
 
 it("plans a resume with the interrupted session's options", () => {
   const resume = { sessionId: 'session-1', activeMs: 9000, nextLineOrder: 5 };
-  const options = { mode: 'simultaneous', delaySec: 1, speed: 1.2 } as const;
+  const options = { mode: 'simultaneous', delaySec: 1, speed: 1.2, advance: 'manual' } as const;
 
   const plan = planUpNext({ kind: 'resume', scenario: SCENARIO, options, ...resume }, SETTINGS);
 
-  expect(plan).toEqual({ ...FULL_PLAN, resume, options: { ...options, advance: 'auto' } });
+  expect(plan).toEqual({ ...FULL_PLAN, resume, options });
 });
 
 it('plans a retry in manual mode', () => {

@@ -21,14 +21,17 @@ export function selectLines({ lineIds }: PracticePlan, scenarioLines: Line[]): L
 }
 
 export function planUpNext(upNext: UpNext, settings: Settings): PracticePlan {
-  const plan = { scenarioId: upNext.scenario.id, options: pickPracticeOptions(settings) };
-  if (upNext.kind !== 'resume') return plan;
+  const scenarioId = upNext.scenario.id;
+  if (upNext.kind !== 'resume') return { scenarioId, options: pickPracticeOptions(settings) };
 
-  const { sessionId, activeMs, nextLineOrder } = upNext;
-  const options = { ...plan.options, ...upNext.options };
-  return { ...plan, options, resume: { sessionId, activeMs, nextLineOrder } };
+  const { options, sessionId, activeMs, nextLineOrder } = upNext;
+  return { scenarioId, options, resume: { sessionId, activeMs, nextLineOrder } };
 }
 
-export function planRetry(scenarioId: string, lineIds: string[], settings: Settings): PracticePlan {
-  return { scenarioId, lineIds, options: { ...pickPracticeOptions(settings), advance: 'manual' } };
+export function planRetry(
+  scenarioId: string,
+  lineIds: string[],
+  { mode, delaySec, speed }: PracticeOptions,
+): PracticePlan {
+  return { scenarioId, lineIds, options: { mode, delaySec, speed, advance: 'manual' } };
 }

@@ -46,21 +46,21 @@ export function reducePractice(state: PracticeState, event: PracticeEvent): Prac
 
   switch (event.type) {
     case 'playRequested':
-      return isRunning(state) ? state : startTurn(state, state.lineIndex);
+      return isRunning(state) ? state : createTurnState(state, state.lineIndex);
     case 'pauseRequested':
       return { ...state, phase: 'paused', isAdvanceRequested: false, partialWords: [] };
     case 'nextRequested':
-      return isInResponseWindow(state)
+      return hasResponseStarted(state)
         ? { ...state, isAdvanceRequested: true }
         : advanceLine(state);
     case 'previousRequested':
-      return startTurn(state, Math.max(0, state.lineIndex - 1));
+      return createTurnState(state, Math.max(0, state.lineIndex - 1));
     case 'exitRequested':
       return { ...state, phase: 'abandoned' };
     case 'loopToggled':
       return toggleLoop(state);
     case 'optionsChanged':
-      return changeOptions(state, event.changes);
+      return { ...state, options: clampOptions({ ...state.options, ...event.changes }) };
     case 'positionChanged':
       return updateSpokenWords(state, event.positionMs);
     case 'captureChecked':
@@ -82,7 +82,7 @@ export function reducePractice(state: PracticeState, event: PracticeEvent): Prac
   }
 }
 
-function startTurn(state: PracticeState, lineIndex: number): PracticeState {
+function createTurnState(state: PracticeState, lineIndex: number): PracticeState {
   const isUserLine = state.lines[lineIndex]?.speaker === 'user';
   return {
     ...state,
@@ -98,21 +98,21 @@ function startTurn(state: PracticeState, lineIndex: number): PracticeState {
   };
 }
 
-function advanceLine(state: PracticeState): PracticeState {
-  if (isLastLine(state)) return { ...state, phase: 'completed' };
-  return startTurn(state, state.lineIndex + 1);
+function hasResponseStarted(state: PracticeState): boolean {
+  const isSpeakingAlong = state.phase === 'speakAlong' && state.partialWords.length > 0;
+  return isSpeakingAlong || isInResponseWindow(state);
 }
 
-function changeOptions(state: PracticeState, changes: Partial<PracticeOptions>): PracticeState {
-  const options = clampOptions({ ...state.options, ...changes });
-  return { ...state, options, isLooping: state.isLooping && options.advance === 'manual' };
+function advanceLine(state: PracticeState): PracticeState {
+  if (isLastLine(state)) return { ...state, phase: 'completed' };
+  return createTurnState(state, state.lineIndex + 1);
 }
 
 function toggleLoop(state: PracticeState): PracticeState {
   if (state.options.advance === 'auto') return state;
   const toggledState = { ...state, isLooping: !state.isLooping, consecutiveSilentCount: 0 };
   const startsRepeating = state.phase === 'waiting' && shouldRepeat(toggledState);
-  return startsRepeating ? startTurn(toggledState, state.lineIndex) : toggledState;
+  return startsRepeating ? createTurnState(toggledState, state.lineIndex) : toggledState;
 }
 
 function shouldRepeat({ isLooping, result }: PracticeState): boolean {
@@ -155,6 +155,6 @@ function recordResult(state: PracticeState, result: TurnResult): PracticeState {
 }
 
 function finishGap(state: PracticeState): PracticeState {
-  if (shouldRepeat(state)) return startTurn(state, state.lineIndex);
+  if (shouldRepeat(state)) return createTurnState(state, state.lineIndex);
   return state.options.advance === 'auto' ? advanceLine(state) : { ...state, phase: 'waiting' };
 }

@@ -76,7 +76,7 @@ export type PracticeEvent =
   | { type: 'previousRequested' }
   | { type: 'exitRequested' }
   | { type: 'loopToggled' }
-  | { type: 'optionsChanged'; changes: Partial<PracticeOptions> }
+  | { type: 'optionsChanged'; changes: Partial<Omit<PracticeOptions, 'advance'>> }
   // From the running turn.
   | { type: 'positionChanged'; positionMs: number }
   | { type: 'captureChecked'; problem: CaptureProblem | null }

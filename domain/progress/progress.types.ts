@@ -83,10 +83,8 @@ export interface CompletionDay {
   lowestScore: number | null;
 }
 
-type AttemptOptions = Omit<PracticeOptions, 'advance'>;
-
 /** A full session in progress, with the line order and options of its latest attempt. */
-export interface InterruptedSession extends AttemptOptions {
+export interface InterruptedSession extends PracticeOptions {
   sessionId: string;
   scenarioId: string;
   /** ISO 8601, UTC. */
@@ -102,13 +100,12 @@ export interface ResumeOffer {
   activeMs: number;
   nextLineOrder: number;
   /** The options of the latest attempt. */
-  options: AttemptOptions;
+  options: PracticeOptions;
 }
 
 export interface ReviewOffer {
   kind: 'review';
   scenario: Scenario;
-  dueDate: string;
   /** 0 when due today; negative when offered early because no new scenario remains. */
   overdueDayCount: number;
 }

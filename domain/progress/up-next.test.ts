@@ -41,6 +41,7 @@ const INTERRUPTED_SESSION: InterruptedSession = {
   mode: 'delayed',
   speed: 1,
   delaySec: 3,
+  advance: 'auto',
 };
 
 /** `completionAges` maps scenario ids to days since their only completion, newest first. */

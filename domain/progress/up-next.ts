@@ -32,7 +32,7 @@ function findResumeOffer(
   const scenario = scenarios.find(({ id }) => id === session.scenarioId);
   if (!scenario) return null;
 
-  const { sessionId, activeMs, lastLineOrder, mode, speed, delaySec } = session;
+  const { sessionId, activeMs, lastLineOrder, mode, speed, delaySec, advance } = session;
   return {
     kind: 'resume',
     scenario,
@@ -40,7 +40,7 @@ function findResumeOffer(
     activeMs,
     // A session interrupted after its last line repeats that line, so that it can be completed.
     nextLineOrder: Math.min(lastLineOrder + 1, scenario.lineCount),
-    options: { mode, speed, delaySec },
+    options: { mode, speed, delaySec, advance },
   };
 }
 
@@ -55,7 +55,7 @@ function findEarliestReview(
     );
     if (dueDate === null) return [];
     const overdueDayCount = differenceInCalendarDays(now, parseISO(dueDate));
-    return [{ kind: 'review', scenario, dueDate, overdueDayCount }];
+    return [{ kind: 'review', scenario, overdueDayCount }];
   });
   return reviews.sort((left, right) => right.overdueDayCount - left.overdueDayCount)[0] ?? null;
 }

@@ -1,6 +1,7 @@
+import { createHeardWords } from '@/test/heard-words';
+
 import { scoreDisplayWords, splitDisplayWords, toWordKey } from './display-words';
 import { scoreLine } from './score-line';
-import { createHeardWords } from './scoring.test-utils';
 
 function getScoredWords(lineText: string, heardText: string) {
   return scoreDisplayWords(lineText, scoreLine(lineText, createHeardWords(heardText)).wordScores);

@@ -1,5 +1,6 @@
+import { createHeardWords } from '@/test/heard-words';
+
 import { hasReachedLineEnd } from './line-end';
-import { createHeardWords } from './scoring.test-utils';
 
 describe('hasReachedLineEnd', () => {
   it.each([

@@ -11,11 +11,11 @@ export function hasReachedLineEnd(expectedText: string, heardWords: HeardWord[])
   const { wordScores } = scoreLine(expectedText, heardWords);
   const [lastScore, ...earlierScores] = [...wordScores].reverse();
   if (!lastScore || lastScore.status === 'missed') return false;
-  return !hasJumpedAhead(earlierScores) && !mayBeEarlierOccurrence(lastScore, earlierScores);
+  return !hasExcessOmissions(earlierScores) && !mayBeEarlierOccurrence(lastScore, earlierScores);
 }
 
 /** Whether any ending of the line has more omitted than heard tokens. `earlierScores` runs backwards. */
-function hasJumpedAhead(earlierScores: WordScore[]): boolean {
+function hasExcessOmissions(earlierScores: WordScore[]): boolean {
   let heardCount = 1;
   let omittedCount = 0;
   for (const { heard } of earlierScores) {

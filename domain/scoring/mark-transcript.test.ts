@@ -1,5 +1,6 @@
+import { createHeardWords } from '@/test/heard-words';
+
 import { markTranscript } from './mark-transcript';
-import { createHeardWords } from './scoring.test-utils';
 
 describe('markTranscript', () => {
   it('gives each word the status of the expected word in its position', () => {

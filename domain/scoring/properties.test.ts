@@ -1,6 +1,8 @@
 import * as fc from 'fast-check';
 import { toCardinal } from 'n2words/fr-FR';
 
+import { createHeardWords } from '@/test/heard-words';
+
 import {
   hasReachedLineEnd,
   markTranscript,
@@ -9,7 +11,6 @@ import {
   splitDisplayWords,
   tokenize,
 } from './index';
-import { createHeardWords } from './scoring.test-utils';
 
 const PARAMETERS = { seed: 1789, numRuns: 500 };
 

@@ -1,5 +1,6 @@
+import { createHeardWords } from '@/test/heard-words';
+
 import { scoreLine } from './score-line';
-import { createHeardWords } from './scoring.test-utils';
 
 function getScore(expectedText: string, heardText: string): number {
   return scoreLine(expectedText, createHeardWords(heardText)).score;

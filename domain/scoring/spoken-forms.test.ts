@@ -1,5 +1,6 @@
+import { createHeardWords } from '@/test/heard-words';
+
 import { scoreLine } from './score-line';
-import { createHeardWords } from './scoring.test-utils';
 
 function isSpokenForm(writtenText: string, spokenText: string): boolean {
   return scoreLine(spokenText, createHeardWords(writtenText)).score === 100;
@@ -227,6 +228,7 @@ describe('different values', () => {
     ['3 km', 'trois kilos'],
     ['35 m²', 'trente-cinq mètres'],
     ['M.', 'madame'],
+    ['vie', 'sixième'],
   ])('does not read "%s" as "%s"', (writtenText, spokenText) => {
     expect(isSpokenForm(writtenText, spokenText)).toBe(false);
   });

@@ -86,9 +86,10 @@ const RULES: Rule[] = [
   createRule(`(${createAlternation(ABBREVIATIONS)})`, spellAbbreviation),
   // -5, 10-12
   createRule('-(?=\\d)', () => ['moins', 'à']),
-  // XIXe, Ier
-  createRule(`${ROMAN_NUMERAL}(e|[eè]me|(?<=\\bi)er)${WORD_END}`, (tens, units, suffix) =>
-    spellOrdinal(parseRomanNumeral(tens, units), suffix),
+  // XIXe, Ier; in lower case, "VIe" is the noun "vie".
+  createRule(
+    `(?!vie${WORD_END})${ROMAN_NUMERAL}(e|[eè]me|(?<=\\bi)er)${WORD_END}`,
+    (tens, units, suffix) => spellOrdinal(parseRomanNumeral(tens, units), suffix),
   ),
   // XIV
   createRule(`(?=[ivx]{2})${ROMAN_NUMERAL}${WORD_END}`, (tens, units) =>

@@ -1,8 +1,9 @@
 import { toCardinal, toOrdinal } from 'n2words/fr-FR';
 
+import { createHeardWords } from '@/test/heard-words';
+
 import { hasReachedLineEnd, scoreLine, splitDisplayWords, tokenize } from './index';
 import { getPronunciations } from './pronunciation';
-import { createHeardWords } from './scoring.test-utils';
 import catalog from '../../assets/catalog.json';
 
 const USER_LINE_TEXTS = catalog.lines

@@ -11,27 +11,19 @@ export interface PaceSuggestion {
   value: number;
 }
 
-function isReadyForFasterPace(
-  { session, delayedPace }: SessionSummary,
-  settings: Settings,
-): boolean {
+function isReadyForFasterPace({ session, isDelayedThroughout }: SessionSummary): boolean {
   return (
     session.sessionType === 'full' &&
     session.isFullyScored &&
     session.avgScore !== null &&
     session.avgScore >= MIN_SUGGESTION_SCORE &&
-    delayedPace !== null &&
-    delayedPace.delaySec <= settings.delaySec &&
-    delayedPace.speed >= settings.speed
+    isDelayedThroughout
   );
 }
 
-/**
- * Returns one step beyond the defaults in `settings`. A session that was easier than the defaults
- * yields null, so applying a suggestion does not produce a second one.
- */
+/** Returns one step beyond the defaults in `settings`, if the session earned it. */
 export function suggestPace(summary: SessionSummary, settings: Settings): PaceSuggestion | null {
-  if (!isReadyForFasterPace(summary, settings)) return null;
+  if (!isReadyForFasterPace(summary)) return null;
 
   const { delaySec, speed } = clampOptions({
     ...settings,

@@ -8,27 +8,16 @@ export interface AttemptDetail extends LineAttempt {
   scoredWords: ScoredWord[] | null;
 }
 
-export interface LineDetail {
-  lineId: string;
-  lineOrder: number;
-  lineText: string;
+export interface SessionDetail {
+  session: Session;
+  /** Sorted by `lineOrder`, then by `attemptNo`. */
   attempts: AttemptDetail[];
 }
 
-export interface SessionDetail {
-  session: Session;
-  lines: LineDetail[];
-}
-
-/** Preserves the order of `attempts`, both between lines and within a line. */
-export function groupAttemptsByLine(attempts: LineAttempt[]): LineDetail[] {
-  const linesById = new Map<string, LineDetail>();
-  for (const attempt of attempts) {
-    const { lineId, lineOrder, lineText, score, wordScores } = attempt;
-    const line = linesById.get(lineId) ?? { lineId, lineOrder, lineText, attempts: [] };
-    const scoredWords = score === null ? null : scoreDisplayWords(lineText, wordScores);
-    line.attempts.push({ ...attempt, scoredWords });
-    linesById.set(lineId, line);
-  }
-  return [...linesById.values()];
+export function addScoredWords(attempt: LineAttempt): AttemptDetail {
+  const { lineText, score, wordScores } = attempt;
+  return {
+    ...attempt,
+    scoredWords: score === null ? null : scoreDisplayWords(lineText, wordScores),
+  };
 }

@@ -5,8 +5,7 @@ import { findWeakestWords } from '@/domain/progress/weak-words';
 import type { LineAttempt, Session } from './session.types';
 
 /** `new_best` and `not_best` count for the best score; the others say why a session does not. */
-export type BestScoreOutcome =
-  'new_best' | 'not_best' | 'unscored' | 'retry' | 'not_completed' | 'partly_scored';
+type BestScoreOutcome = 'new_best' | 'not_best' | 'unscored' | 'retry' | 'partly_scored';
 
 export interface SessionSummary {
   /** `activeMs` is the duration and `avgScore` the average. */
@@ -21,8 +20,7 @@ export interface SessionSummary {
   weakestWords: WeakWord[];
   /** The lines whose last score is below `PASS_SCORE`, in dialogue order. */
   weakLineIds: string[];
-  /** The longest delay and lowest speed in use; null unless every attempt was delayed. */
-  delayedPace: { delaySec: number; speed: number } | null;
+  isDelayedThroughout: boolean;
 }
 
 interface SummaryInput extends Pick<SessionSummary, 'session' | 'previousBestScore' | 'streak'> {
@@ -44,18 +42,9 @@ function getLastScoredAttempts(attempts: LineAttempt[]): ScoredAttempt[] {
 function getBestScoreOutcome(session: Session, previousBestScore: number | null): BestScoreOutcome {
   if (session.avgScore === null) return 'unscored';
   if (session.sessionType === 'retry') return 'retry';
-  if (session.status !== 'completed') return 'not_completed';
   if (!session.isFullyScored) return 'partly_scored';
   if (previousBestScore === null || session.avgScore > previousBestScore) return 'new_best';
   return 'not_best';
-}
-
-function getDelayedPace(attempts: LineAttempt[]): SessionSummary['delayedPace'] {
-  if (attempts.length === 0 || attempts.some((attempt) => attempt.mode !== 'delayed')) return null;
-  return {
-    delaySec: Math.max(...attempts.map((attempt) => attempt.delaySec)),
-    speed: Math.min(...attempts.map((attempt) => attempt.speed)),
-  };
 }
 
 export function summarizeSession({
@@ -78,6 +67,6 @@ export function summarizeSession({
     weakLineIds: lastScoredAttempts
       .filter((attempt) => attempt.score < PASS_SCORE)
       .map((attempt) => attempt.lineId),
-    delayedPace: getDelayedPace(attempts),
+    isDelayedThroughout: attempts.every((attempt) => attempt.mode === 'delayed'),
   };
 }

@@ -1,11 +1,11 @@
 import type { Category } from '@/domain/catalog/catalog.types';
 import type { WordScore } from '@/domain/scoring/scoring.types';
-import type { PracticeMode } from '@/domain/settings/settings';
+import type { AdvanceStyle, PracticeMode } from '@/domain/settings/settings';
 
 export type SessionStatus = 'in_progress' | 'completed' | 'abandoned';
 
 /** A `retry` session practises a subset of a scenario's lines. */
-export type SessionType = 'full' | 'retry';
+type SessionType = 'full' | 'retry';
 
 /** The fields that are known when a session starts. */
 export interface NewSession {
@@ -21,6 +21,7 @@ export interface NewSession {
   localDate: string;
   modeAtStart: PracticeMode;
   speedAtStart: number;
+  advance: AdvanceStyle;
 }
 
 export interface Session extends NewSession {

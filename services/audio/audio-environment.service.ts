@@ -5,7 +5,7 @@ import type { AudioEnvironment } from './audio.types';
 const CALL_POLL_INTERVAL_MS = 250;
 
 /** Polls, because Android 11 and older have no call event that works without a phone permission. */
-function onCallStart(listener: () => void): () => void {
+function subscribeToCallStart(listener: () => void): () => void {
   let wasCallActive = RepliqueDevice.isCallActive();
   const pollTimer = setInterval(() => {
     const isCallActive = RepliqueDevice.isCallActive();
@@ -20,8 +20,8 @@ export const audioEnvironment: AudioEnvironment = {
   hasHeadphones: () => RepliqueDevice.hasHeadphones(),
 
   onInterruption(listener) {
-    const unsubscribeFromCalls = onCallStart(() => listener('call'));
-    const unplugSubscription = RepliqueDevice.addListener('onUnplug', () => listener('unplug'));
+    const unsubscribeFromCalls = subscribeToCallStart(listener);
+    const unplugSubscription = RepliqueDevice.addListener('onUnplug', listener);
     return () => {
       unsubscribeFromCalls();
       unplugSubscription.remove();

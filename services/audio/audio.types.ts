@@ -29,10 +29,8 @@ export interface AudioAssets {
   resolveUri(asset: AudioAsset): Promise<string | null>;
 }
 
-export type InterruptionCause = 'call' | 'unplug';
-
 export interface AudioEnvironment {
   hasHeadphones(): boolean;
   /** Reports the start of a call and the loss of headphones. Returns the unsubscribe function. */
-  onInterruption(listener: (cause: InterruptionCause) => void): () => void;
+  onInterruption(listener: () => void): () => void;
 }

@@ -6,7 +6,7 @@ import {
 
 import { loadBestScore, loadCategoryBests } from './best-score.queries';
 import type { Database } from './database.types';
-import { deleteSession } from './session.queries';
+import { deleteSession } from './deletion.queries';
 
 let database: Database;
 

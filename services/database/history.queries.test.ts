@@ -2,8 +2,8 @@ import { createSpokenTurn, getTimestampDaysAgo } from '@/test/database/factories
 import { insertTestSession, openTestDatabase } from '@/test/database/test-database';
 
 import type { Database } from './database.types';
+import { deleteSession } from './deletion.queries';
 import { type HistoryPage, loadHistoryPage, loadSessionDetail } from './history.queries';
-import { deleteSession } from './session.queries';
 
 let database: Database;
 
@@ -77,16 +77,17 @@ describe('loadSessionDetail', () => {
     expect(await loadSessionDetail(database, 'unknown')).toBeNull();
   });
 
-  it('groups every attempt by line, in dialogue order', async () => {
+  it('sorts attempts by line, in dialogue order', async () => {
     const sessionId = await insertTestSession(database, {
       attempts: [{ lineOrder: 10 }, { lineOrder: 2 }, { lineOrder: 10 }],
     });
 
     const detail = await loadSessionDetail(database, sessionId);
 
-    expect(detail?.lines).toMatchObject([
-      { lineOrder: 2, attempts: [{ attemptNo: 1 }] },
-      { lineOrder: 10, attempts: [{ attemptNo: 1 }, { attemptNo: 2 }] },
+    expect(detail?.attempts).toMatchObject([
+      { lineOrder: 2, attemptNo: 1 },
+      { lineOrder: 10, attemptNo: 1 },
+      { lineOrder: 10, attemptNo: 2 },
     ]);
   });
 
@@ -97,7 +98,7 @@ describe('loadSessionDetail', () => {
 
     const detail = await loadSessionDetail(database, sessionId);
 
-    expect(detail?.lines[0]?.attempts[0]?.scoredWords).toMatchObject([
+    expect(detail?.attempts[0]?.scoredWords).toMatchObject([
       { text: 'Voici', status: 'good' },
       { text: 'l’hôtel.', status: 'missed' },
     ]);
@@ -106,7 +107,7 @@ describe('loadSessionDetail', () => {
   it('gives an unscored attempt no word statuses', async () => {
     const detail = await loadSessionDetail(database, await insertTestSession(database));
 
-    expect(detail?.lines[0]?.attempts[0]?.scoredWords).toBeNull();
+    expect(detail?.attempts[0]?.scoredWords).toBeNull();
   });
 
   it('opens a session of a removed scenario from its stored text', async () => {
@@ -118,7 +119,7 @@ describe('loadSessionDetail', () => {
 
     expect(await loadSessionDetail(database, sessionId)).toMatchObject({
       session: { scenarioTitle: 'Au cinéma' },
-      lines: [{ lineText: 'Deux places.' }],
+      attempts: [{ lineText: 'Deux places.' }],
     });
   });
 });

@@ -1,4 +1,4 @@
-import { groupAttemptsByLine, type SessionDetail } from '@/domain/session/session-detail';
+import { addScoredWords, type SessionDetail } from '@/domain/session/session-detail';
 import type { Session } from '@/domain/session/session.types';
 
 import { selectSessionAttempts } from './attempt-rows';
@@ -6,7 +6,7 @@ import type { Database } from './database.types';
 import { HAS_ATTEMPTS } from './session-conditions';
 import { parseSessionRow, selectSession, SESSION_COLUMNS, type SessionRow } from './session-rows';
 
-const DEFAULT_PAGE_SIZE = 30;
+export const DEFAULT_PAGE_SIZE = 30;
 
 export type HistoryCursor = Pick<Session, 'startedAt' | 'id'>;
 
@@ -50,6 +50,6 @@ export function loadSessionDetail(
     const session = await selectSession(connection, sessionId);
     if (!session) return null;
     const attempts = await selectSessionAttempts(connection, sessionId);
-    return { session, lines: groupAttemptsByLine(attempts) };
+    return { session, attempts: attempts.map(addScoredWords) };
   });
 }

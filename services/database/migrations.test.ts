@@ -66,7 +66,7 @@ describe('a file in released format 1', () => {
   it('keeps word statuses aligned with the displayed words', async () => {
     const detail = await loadSessionDetail(database, '00000000-0000-4000-8000-000000000001');
 
-    expect(detail?.lines[1]?.attempts[0]?.scoredWords).toMatchObject([
+    expect(detail?.attempts[2]?.scoredWords).toMatchObject([
       { text: 'L’hôtel', status: 'good' },
       { text: 'est', status: 'weak' },
       { text: 'complet.', status: 'missed' },

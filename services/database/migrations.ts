@@ -21,6 +21,7 @@ CREATE TABLE sessions (
   local_date TEXT NOT NULL CHECK (local_date IS date(local_date)),
   mode_at_start TEXT NOT NULL CHECK (mode_at_start IN ('delayed', 'simultaneous')),
   speed_at_start REAL NOT NULL CHECK (speed_at_start BETWEEN 0.5 AND 1.5),
+  advance TEXT NOT NULL CHECK (advance IN ('auto', 'manual')),
   status TEXT NOT NULL DEFAULT 'in_progress'
     CHECK (status IN ('in_progress', 'completed', 'abandoned')),
   ended_at TEXT,

@@ -5,10 +5,11 @@ import { insertTestSession, selectRows } from '@/test/database/test-database';
 import { loadBestScore } from './best-score.queries';
 import { openDatabase } from './database';
 import type { Database, SqlValue } from './database.types';
+import { deleteSession } from './deletion.queries';
 import { loadHistoryPage, loadSessionDetail } from './history.queries';
 import { loadProgress } from './progress.queries';
 import { loadScenarioOverview } from './scenario-overview.queries';
-import { deleteSession, recoverStaleSessions } from './session.queries';
+import { recoverStaleSessions } from './session.queries';
 import { loadSessionSummary } from './summary.queries';
 
 type Operation = (database: Database) => Promise<unknown>;

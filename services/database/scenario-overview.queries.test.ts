@@ -63,6 +63,7 @@ describe('Up next', () => {
     const options = { mode: 'simultaneous', speed: 1.2, delaySec: 2 } as const;
     const sessionId = await insertTestSession(database, {
       status: 'in_progress',
+      advance: 'manual',
       activeMs: 42_000,
       attempts: [{ lineOrder: 7 }, { lineOrder: 4, ...options }],
     });
@@ -73,7 +74,7 @@ describe('Up next', () => {
       sessionId,
       activeMs: 42_000,
       nextLineOrder: 5,
-      options,
+      options: { ...options, advance: 'manual' },
     });
   });
 

@@ -52,7 +52,8 @@ async function selectInterruptedSession(
 ): Promise<InterruptedSession | null> {
   const [row] = await connection.getAllAsync<InterruptedSession>(
     `SELECT session_id AS sessionId, scenario_id AS scenarioId, started_at AS startedAt,
-       active_ms AS activeMs, line_order AS lastLineOrder, mode, speed, delay_sec AS delaySec
+       active_ms AS activeMs, line_order AS lastLineOrder,
+       mode, speed, delay_sec AS delaySec, advance
      FROM sessions CROSS JOIN line_attempts
      WHERE session_id = sessions.id AND status = 'in_progress' AND session_type = 'full'
      ORDER BY created_at DESC, line_attempts.rowid DESC LIMIT 1`,

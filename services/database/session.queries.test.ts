@@ -1,25 +1,12 @@
 import { addMinutes } from 'date-fns/addMinutes';
 
-import { DEFAULT_SETTINGS } from '@/domain/settings/settings';
-import { createNewSession, createSpokenTurn, NOW } from '@/test/database/factories';
+import { createNewSession, NOW } from '@/test/database/factories';
 import { createSqlJsDriver, type SqlJsDriver } from '@/test/database/sql-js-driver';
-import {
-  countRows,
-  getSession,
-  insertTestSession,
-  selectRows,
-} from '@/test/database/test-database';
+import { countRows, getSession, insertTestSession } from '@/test/database/test-database';
 
 import { openDatabase } from './database';
 import type { Database } from './database.types';
-import {
-  clearHistory,
-  deleteSession,
-  endSession,
-  insertSession,
-  recoverStaleSessions,
-} from './session.queries';
-import { loadSettings, saveSettings } from './settings.queries';
+import { endSession, insertSession, recoverStaleSessions } from './session.queries';
 
 const SESSION_ID = 'tested-session';
 const IN_PROGRESS = { id: SESSION_ID, status: 'in_progress' } as const;
@@ -177,74 +164,5 @@ describe('recoverStaleSessions', () => {
     await recoverStaleSessions(database, addMinutes(NOW, 31), null);
 
     expect(await getSession(database, SESSION_ID)).toMatchObject({ status: 'completed' });
-  });
-});
-
-describe.each([
-  ['deleteSession', () => deleteSession(database, SESSION_ID)],
-  ['clearHistory', () => clearHistory(database)],
-])('%s', (_, runDeletion) => {
-  const TRANSCRIPT = 'confidentiel';
-
-  beforeEach(async () => {
-    await insertTestSession(database, {
-      id: SESSION_ID,
-      attempts: [createSpokenTurn('Merci.', TRANSCRIPT)],
-    });
-  });
-
-  it.each(['sessions', 'line_attempts', 'word_scores'] as const)(
-    'deletes from %s',
-    async (table) => {
-      await runDeletion();
-
-      expect(await countRows(database, table)).toBe(0);
-    },
-  );
-
-  it('removes the transcript from the file', async () => {
-    expect(driver.exportFile().includes(TRANSCRIPT)).toBe(true);
-    database = await openDatabase(driver);
-
-    await runDeletion();
-
-    expect(driver.exportFile().includes(TRANSCRIPT)).toBe(false);
-  });
-
-  it('leaves no frame in the WAL', async () => {
-    await runDeletion();
-
-    expect(await selectRows(database, 'PRAGMA wal_checkpoint')).toMatchObject([{ log: 0 }]);
-  });
-
-  it('keeps the settings', async () => {
-    await saveSettings(database, { ...DEFAULT_SETTINGS, speed: 1.3 });
-
-    await runDeletion();
-
-    expect(await loadSettings(database)).toMatchObject({ speed: 1.3 });
-  });
-});
-
-describe('deleteSession', () => {
-  it('keeps other sessions', async () => {
-    await insertTestSession(database, { id: SESSION_ID });
-    const otherSessionId = await insertTestSession(database);
-
-    await deleteSession(database, SESSION_ID);
-
-    expect(await selectRows(database, 'SELECT session_id FROM line_attempts')).toEqual([
-      { session_id: otherSessionId },
-    ]);
-  });
-});
-
-describe('clearHistory', () => {
-  it.each([false, true])('leaves foreign keys on when writes fail: %s', async (isFailing) => {
-    driver.setWritesFailing(isFailing);
-
-    await Promise.allSettled([clearHistory(database)]);
-
-    expect(await selectRows(database, 'PRAGMA foreign_keys')).toEqual([{ foreign_keys: 1 }]);
   });
 });

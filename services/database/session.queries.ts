@@ -1,9 +1,8 @@
 import { getResumeCutoff } from '@/domain/session/resume-cutoff';
 import type { NewSession } from '@/domain/session/session.types';
 
-import type { Database, SqlConnection } from './database.types';
+import type { Database } from './database.types';
 import { HAS_ATTEMPTS } from './session-conditions';
-import { runTransaction } from './transaction';
 
 interface SessionEnd {
   sessionId: string;
@@ -31,8 +30,8 @@ export async function insertSession(database: Database, session: NewSession): Pr
     await connection.runAsync(ABANDON_SESSIONS, []);
     await connection.runAsync(
       `INSERT INTO sessions (id, scenario_id, scenario_title, scenario_category, session_type,
-         started_at, local_date, mode_at_start, speed_at_start)
-       VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+         started_at, local_date, mode_at_start, speed_at_start, advance)
+       VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
       [
         session.id,
         session.scenarioId,
@@ -43,6 +42,7 @@ export async function insertSession(database: Database, session: NewSession): Pr
         session.localDate,
         session.modeAtStart,
         session.speedAtStart,
+        session.advance,
       ],
     );
   });
@@ -103,40 +103,5 @@ export async function recoverStaleSessions(
       openSessionId,
       getResumeCutoff(now),
     ]);
-  });
-}
-
-/** `secure_delete` zeroes deleted rows, but the WAL holds older copies until it is truncated. */
-function truncateWal(connection: SqlConnection): Promise<void> {
-  return connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)');
-}
-
-export async function deleteSession(database: Database, sessionId: string): Promise<void> {
-  await database.withConnection(async (connection) => {
-    await connection.runAsync('DELETE FROM sessions WHERE id = ?', [sessionId]);
-    await truncateWal(connection);
-  });
-}
-
-/** With foreign keys off, SQLite empties a table page by page instead of row by row. */
-async function truncateHistoryTables(connection: SqlConnection): Promise<void> {
-  await connection.execAsync('PRAGMA foreign_keys = OFF');
-  try {
-    await runTransaction(connection, () =>
-      connection.execAsync(
-        'DELETE FROM word_scores; DELETE FROM line_attempts; DELETE FROM sessions;',
-      ),
-    );
-  } finally {
-    await connection.execAsync('PRAGMA foreign_keys = ON');
-  }
-}
-
-/** Deletes every session and shrinks the file. Settings and damaged-scenario marks remain. */
-export async function clearHistory(database: Database): Promise<void> {
-  await database.withConnection(async (connection) => {
-    await truncateHistoryTables(connection);
-    await connection.execAsync('VACUUM');
-    await truncateWal(connection);
   });
 }

@@ -264,8 +264,8 @@ describe.each([
     speechModule.getSupportedLocales.mockImplementationOnce(getSupportedLocales);
   });
 
-  it('reports unsupported readiness', async () => {
-    expect(await advanceUntilSettled(recognizer.getReadiness())).toBe('unsupported');
+  it('reports a failed check', async () => {
+    expect(await advanceUntilSettled(recognizer.getReadiness())).toBe('checkFailed');
   });
 
   it('rejects start with failed', async () => {

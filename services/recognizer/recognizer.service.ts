@@ -38,7 +38,7 @@ export function createRecognizer(audioSession: CaptureSession): Recognizer {
 
   function getReadiness(): Promise<RecognizerReadiness> {
     readinessChecker.clearLanguageCache();
-    return readinessChecker.checkReadiness().catch(() => 'unsupported');
+    return readinessChecker.checkReadiness().catch(() => 'checkFailed');
   }
 
   function createCapture(windowMs: number): Capture {

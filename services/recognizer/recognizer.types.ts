@@ -8,7 +8,9 @@ export type RecognizerReadiness =
   | 'languageInstallable'
   /** French is absent and the learner must enable French Dictation (iOS). */
   | 'dictationNeeded'
-  | 'unsupported';
+  | 'unsupported'
+  /** The system did not answer; a later check may succeed. */
+  | 'checkFailed';
 
 export type RecognizerErrorCode =
   | 'denied'

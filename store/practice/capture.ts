@@ -18,7 +18,7 @@ const WINDOW_MARGIN_MS = 3000;
 
 const NO_SPEECH: RecognitionResult = { text: '', words: [], recordingUri: null };
 
-interface Capture {
+interface TurnCapture {
   isOpen: boolean;
   /** Closes the microphone, if it is open, and returns the turn's result. */
   finish(): Promise<AttemptResult>;
@@ -34,7 +34,7 @@ export function prepareCapture(recognizer: Recognizer, { text }: Line): void {
 }
 
 /** Opens the microphone if feedback is on. A microphone that does not open is not an error. */
-export async function startCapture(turn: Turn, windowMs: number): Promise<Capture> {
+export async function startCapture(turn: Turn, windowMs: number): Promise<TurnCapture> {
   if (!turn.isFeedbackEnabled) return createClosedCapture(null);
 
   const startProblem = await turn.services.recognizer
@@ -56,7 +56,7 @@ function getRouteProblem({ options, services }: Turn): CaptureProblem | null {
   return 'loudspeaker';
 }
 
-function createClosedCapture(problem: CaptureProblem | null): Capture {
+function createClosedCapture(problem: CaptureProblem | null): TurnCapture {
   return { isOpen: false, finish: async () => createUnscoredResult(problem, null) };
 }
 

@@ -67,7 +67,10 @@ const eventArbitrary = fc.oneof(
   fc.constant({ type: 'playRequested' }),
   fc.constant({ type: 'nextRequested' }),
   fc.record({ type: fc.constantFrom('pauseRequested', 'previousRequested', 'loopToggled') }),
-  fc.record({ type: fc.constant('optionsChanged'), changes: optionsArbitrary }),
+  fc.record({
+    type: fc.constant('optionsChanged'),
+    changes: optionsArbitrary.map(({ advance, ...changes }) => changes),
+  }),
 );
 
 const faultArbitrary = fc.constantFrom(...(Object.keys(FAULTS) as FaultName[]));
@@ -140,22 +143,28 @@ function assertAfterSteps(
 
 jest.useFakeTimers();
 
-it('never has two clips or two captures active', () =>
-  assertAfterSteps(async ({ audioPlayer, recognizer }) => {
-    expect([audioPlayer.overlapCount, recognizer.overlapCount]).toEqual([0, 0]);
+it.each(['audioPlayer', 'recognizer'] as const)('never overlaps two requests to %s', (service) =>
+  assertAfterSteps(async (simulation) => {
+    expect(simulation[service].overlapCount).toBe(0);
+  }),
+);
+
+it('stops playing and listening at exit', () =>
+  assertAfterSteps(async ({ practice, audioPlayer, recognizer }) => {
+    practice.dispatch({ type: 'exitRequested' });
+
+    expect(audioPlayer.isPlaying || recognizer.isCapturing).toBe(false);
   }));
 
-it('neither plays nor listens after exit, whatever follows', () =>
+it('starts nothing after exit, whatever follows', () =>
   assertAfterSteps(async (simulation, steps) => {
     const { practice, audioPlayer, recognizer } = simulation;
     const countRequests = () => audioPlayer.requests.length + recognizer.startCount;
     const requestCount = countRequests();
 
     practice.dispatch({ type: 'exitRequested' });
-    const wasActiveAfterExit = audioPlayer.isPlaying || recognizer.isCapturing;
     await runSteps(simulation, steps);
 
-    expect(wasActiveAfterExit).toBe(false);
     expect(countRequests()).toBe(requestCount);
   }));
 

@@ -19,7 +19,7 @@ import { createSessionWriter } from './session-writer';
 import { createStopwatch } from './stopwatch';
 
 /** `empty`: the session had no attempt and was deleted. `unsaved`: a write failed. */
-export type SessionOutcome = 'saved' | 'empty' | 'unsaved';
+type SessionOutcome = 'saved' | 'empty' | 'unsaved';
 
 export interface PracticeStoreState extends PracticeState {
   /** Set when the session has ended and its queued writes have settled. */

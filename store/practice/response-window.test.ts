@@ -143,3 +143,16 @@ describe.each(['countdown', 'extension'] as const)('Next during the %s', (phase)
     expect(await practice.loadAttempts()).toMatchObject([{ score: null }]);
   });
 });
+
+it.each([
+  ['stores the words heard so far', 'je voudrais', [{ score: 50 }]],
+  ['discards a turn without words', '', []],
+])('Next while speaking along %s', async (_title, transcript, expectedAttempts) => {
+  services.recognizer.setScript({ transcript });
+  const practice = await startPractice(services, { mode: 'simultaneous', speed: 0.5 });
+  await jest.advanceTimersByTimeAsync(1000);
+
+  await practice.sendEvent({ type: 'nextRequested' });
+
+  expect(await practice.loadAttempts()).toMatchObject(expectedAttempts);
+});

@@ -6,7 +6,7 @@ import {
 } from '@/domain/practice/turn-timing';
 import { hasReachedLineEnd } from '@/domain/scoring';
 import type { HeardWord } from '@/domain/scoring/scoring.types';
-import { waitForTimeout } from '@/utils/waitForTimeout';
+import { waitForTimeout } from '@/utils/wait-for-timeout';
 
 import type { Turn } from './turn';
 

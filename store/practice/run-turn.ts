@@ -5,7 +5,7 @@ import {
   getExtensionLimitMs,
   getPlaybackMs,
 } from '@/domain/practice/turn-timing';
-import { waitForTimeout } from '@/utils/waitForTimeout';
+import { waitForTimeout } from '@/utils/wait-for-timeout';
 
 import { startCapture } from './capture';
 import { waitForResponse } from './response-window';
@@ -63,10 +63,12 @@ async function playLine(turn: Turn, uri: string): Promise<boolean> {
   const outcome = await turn.services.audioPlayer.play({
     uri,
     speed: turn.options.speed,
-    signal: turn.signal,
+    signal: turn.windowSignal,
     onPosition: (positionMs) => turn.dispatch({ type: 'positionChanged', positionMs }),
   });
-  if (outcome === 'interrupted' || outcome === 'aborted') turn.dispatch({ type: 'pauseRequested' });
+  const isRequestedStop = outcome === 'aborted' && turn.windowSignal.aborted;
+  const isInterrupted = outcome !== 'finished' && outcome !== 'failed' && !isRequestedStop;
+  if (isInterrupted) turn.dispatch({ type: 'pauseRequested' });
   throwIfCancelled(turn);
-  return outcome === 'finished';
+  return outcome !== 'failed';
 }

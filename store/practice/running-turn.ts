@@ -1,5 +1,5 @@
 import { GAP_MS } from '@/domain/practice/turn-timing';
-import { waitForTimeout } from '@/utils/waitForTimeout';
+import { waitForTimeout } from '@/utils/wait-for-timeout';
 
 import { runTurn } from './run-turn';
 import { type Turn, TurnCancelledError } from './turn';

@@ -63,7 +63,7 @@ export function createSessionWriter(
 
 function buildSession(id: string, plan: PracticePlan, now: Date): NewSession {
   const scenario = getScenario(plan.scenarioId);
-  const { mode, speed } = clampOptions(plan.options);
+  const { mode, speed, advance } = clampOptions(plan.options);
   return {
     id,
     scenarioId: scenario.id,
@@ -74,6 +74,7 @@ function buildSession(id: string, plan: PracticePlan, now: Date): NewSession {
     localDate: toLocalDate(now),
     modeAtStart: mode,
     speedAtStart: speed,
+    advance,
   };
 }
 

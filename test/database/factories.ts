@@ -27,6 +27,7 @@ export function createNewSession(overrides: Partial<NewSession> = {}): NewSessio
     startedAt,
     localDate: toLocalDate(new Date(startedAt)),
     modeAtStart: 'delayed',
+    advance: 'auto',
     speedAtStart: 1,
     ...overrides,
   };

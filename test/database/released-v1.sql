@@ -24,6 +24,7 @@ CREATE TABLE sessions (
   local_date TEXT NOT NULL CHECK (local_date IS date(local_date)),
   mode_at_start TEXT NOT NULL CHECK (mode_at_start IN ('delayed', 'simultaneous')),
   speed_at_start REAL NOT NULL CHECK (speed_at_start BETWEEN 0.5 AND 1.5),
+  advance TEXT NOT NULL CHECK (advance IN ('auto', 'manual')),
   status TEXT NOT NULL DEFAULT 'in_progress'
     CHECK (status IN ('in_progress', 'completed', 'abandoned')),
   ended_at TEXT,
@@ -84,10 +85,10 @@ INSERT INTO settings VALUES
   (1, 'simultaneous', 2.5, 1.1, 'manual', 1, 1, 'partial');
 
 INSERT INTO sessions VALUES
-  ('00000000-0000-4000-8000-000000000001', 'cafe_order', 'Commander au café', 'everyday', 'full', '2027-01-06T12:00:00.000Z', '2027-01-06', 'delayed', 1, 'completed', '2027-01-06T12:00:00.000Z', 81.5, 60000, 2, 1),
-  ('00000000-0000-4000-8000-000000000017', 'cafe_order', 'Commander au café', 'everyday', 'retry', '2027-01-07T12:00:00.000Z', '2027-01-07', 'delayed', 1, 'completed', '2027-01-07T12:00:00.000Z', 100, 60000, 1, 1),
-  ('00000000-0000-4000-8000-000000000023', 'cafe_order', 'Commander au café', 'everyday', 'full', '2027-01-08T12:00:00.000Z', '2027-01-08', 'simultaneous', 0.8, 'abandoned', '2027-01-08T12:00:00.000Z', NULL, 60000, 1, 0),
-  ('00000000-0000-4000-8000-000000000025', 'cafe_order', 'Commander au café', 'everyday', 'full', '2027-01-09T12:00:00.000Z', '2027-01-09', 'delayed', 1, 'in_progress', NULL, 0, 60000, NULL, 0);
+  ('00000000-0000-4000-8000-000000000001', 'cafe_order', 'Commander au café', 'everyday', 'full', '2027-01-06T12:00:00.000Z', '2027-01-06', 'delayed', 1, 'auto', 'completed', '2027-01-06T12:00:00.000Z', 81.5, 60000, 2, 1),
+  ('00000000-0000-4000-8000-000000000017', 'cafe_order', 'Commander au café', 'everyday', 'retry', '2027-01-07T12:00:00.000Z', '2027-01-07', 'delayed', 1, 'manual', 'completed', '2027-01-07T12:00:00.000Z', 100, 60000, 1, 1),
+  ('00000000-0000-4000-8000-000000000023', 'cafe_order', 'Commander au café', 'everyday', 'full', '2027-01-08T12:00:00.000Z', '2027-01-08', 'simultaneous', 0.8, 'auto', 'abandoned', '2027-01-08T12:00:00.000Z', NULL, 60000, 1, 0),
+  ('00000000-0000-4000-8000-000000000025', 'cafe_order', 'Commander au café', 'everyday', 'full', '2027-01-09T12:00:00.000Z', '2027-01-09', 'delayed', 1, 'auto', 'in_progress', NULL, 0, 60000, NULL, 0);
 
 INSERT INTO line_attempts VALUES
   ('00000000-0000-4000-8000-000000000002', '00000000-0000-4000-8000-000000000001', 'line-1', 1, 'Je voudrais un café.', 1, 'delayed', 1, 3, 'je voudrais café', 75, '2027-01-06T12:00:00.000Z'),

@@ -1,4 +1,5 @@
-import { insertSampleHistory, type SampleHistoryKind } from '@/dev/sample-history';
+import { insertSampleHistory } from '@/dev/sample-history/insert-history';
+import type { SampleHistoryKind } from '@/dev/sample-history/plans';
 import { loadHistoryPage } from '@/services/database/history.queries';
 import { loadProgress } from '@/services/database/progress.queries';
 import { loadScenarioOverview } from '@/services/database/scenario-overview.queries';

@@ -1,9 +1,9 @@
 import { Emitter } from '@/dev/emitter';
-import type { AudioEnvironment, InterruptionCause } from '@/services/audio/audio.types';
+import type { AudioEnvironment } from '@/services/audio/audio.types';
 
 export class FakeAudioEnvironment implements AudioEnvironment {
   areHeadphonesConnected = true;
-  private readonly interruptions = new Emitter<InterruptionCause>();
+  private readonly interruptions = new Emitter();
 
   readonly onInterruption = this.interruptions.subscribe;
 
@@ -15,8 +15,8 @@ export class FakeAudioEnvironment implements AudioEnvironment {
     return this.areHeadphonesConnected;
   }
 
-  emitInterruption(cause: InterruptionCause): void {
+  emitInterruption(cause: 'call' | 'unplug'): void {
     if (cause === 'unplug') this.areHeadphonesConnected = false;
-    this.interruptions.emit(cause);
+    this.interruptions.emit();
   }
 }

@@ -7,6 +7,7 @@ import {
   type RecognizerErrorCode,
   type RecognizerReadiness,
 } from '@/services/recognizer/recognizer.types';
+import { joinWords } from '@/services/recognizer/transcript';
 
 import { type CaptureScript, FakeCapture } from './capture.fake';
 
@@ -111,7 +112,7 @@ export class FakeRecognizer implements Recognizer {
     if (!this.capture) throw new RecognizerError('failed');
     this.capture.stop();
     const words = await this.capture.finalWords;
-    return { text: words.map(({ w }) => w).join(' '), words, recordingUri: RECORDING_URI };
+    return { text: joinWords(words), words, recordingUri: RECORDING_URI };
   }
 
   abort(): void {

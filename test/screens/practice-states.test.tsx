@@ -157,7 +157,16 @@ describe('Exit with an attempt', () => {
     expect(getLinePosition()).toHaveTextContent(/^Line 2 /);
   });
 
-  it('continues on "Keep practising"', async () => {
+  it('keeps the result of a finished turn on "Keep practising"', async () => {
+    await pressButton('Exit practice');
+
+    await pressButton('Keep practising');
+
+    expect(screen.getByRole('img', { name: 'Score 100' })).toBeOnTheScreen();
+  });
+
+  it('restarts an unfinished turn on "Keep practising"', async () => {
+    await pressButton('Next');
     await pressButton('Exit practice');
 
     await pressButton('Keep practising');
@@ -187,7 +196,7 @@ describe('Exit with an attempt', () => {
       await pressAndroidBack();
 
       expect(queryHeading(EXIT_TITLE)).not.toBeOnTheScreen();
-      expect(getButton('Pause')).toBeOnTheScreen();
+      expect(getLinePosition()).toBeOnTheScreen();
     });
   });
 });

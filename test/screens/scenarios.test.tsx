@@ -77,7 +77,7 @@ describe('Scenario with a corrupt clip', () => {
 
     await openScenario();
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/Some audio is damaged/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/Some audio can't be read/);
   });
 
   it('is marked "needs reinstall" after a relaunch', async () => {

@@ -60,6 +60,7 @@ describe.each([
     { readiness: 'languageInstallable', advice: /must download French/, checked: true },
     { readiness: 'dictationNeeded', advice: /needs French Dictation/, checked: true },
     { readiness: 'unsupported', advice: /can't recognise French offline/, checked: false },
+    { readiness: 'checkFailed', advice: /didn't respond/, checked: false },
   ] as const)('explains $readiness', async ({ readiness, advice, checked }) => {
     await openScreen(readiness);
 
@@ -67,6 +68,18 @@ describe.each([
 
     expect(screen.getByRole('alert')).toHaveTextContent(advice);
     expect(screen.getByRole('switch', { checked })).toBeOnTheScreen();
+  });
+
+  it('stays off when switched off during the request', async () => {
+    services.recognizer.requestPermission = () =>
+      new Promise((resolve) => setTimeout(resolve, 500));
+    await openScreen('ready');
+
+    await toggleFeedback();
+    await toggleFeedback();
+    await advanceTime(500);
+
+    expect(getFeedbackSwitch()).not.toBeChecked();
   });
 
   it('installs French on request', async () => {
@@ -131,7 +144,7 @@ describe('Settings', () => {
   });
 });
 
-describe('Clearing a long history', () => {
+describe('A slow clear', () => {
   beforeEach(async () => {
     delayStatements(services, /VACUUM/, 2000);
     await launchApp({ services });

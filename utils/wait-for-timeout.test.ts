@@ -1,6 +1,6 @@
 import { getEventListeners } from 'node:events';
 
-import { waitForTimeout } from './waitForTimeout';
+import { waitForTimeout } from './wait-for-timeout';
 
 jest.useFakeTimers();
 
