@@ -91,6 +91,7 @@ function findCheaperPairing(
       const previous = table[heard.startNodeIndex]?.[startTokenIndex];
       if (!previous || previous.cost >= lowestCost) continue;
       const status = classifyPhrase(expected, heard.phrase, heard.confidence);
+      if (status === 'missed' && !isSubstitution(expected, heard)) continue;
       const cost = previous.cost + getPairCost(expected, heard, status);
       if (cost < lowestCost) {
         lowestCost = cost;
@@ -102,12 +103,13 @@ function findCheaperPairing(
   return cheapest;
 }
 
+/** A substitution replaces one expected token with tokens of one segment. */
+function isSubstitution({ tokens }: Phrase, { segments }: Edge): boolean {
+  return tokens.length === 1 && segments[0] === segments[segments.length - 1];
+}
+
 function getPairCost(expected: Phrase, heard: Edge, status: WordStatus): number {
   const tokenCount = expected.tokens.length;
-  // A substitution replaces one expected token with tokens of one segment.
-  const isSubstitution =
-    tokenCount === 1 && heard.segments[0] === heard.segments[heard.segments.length - 1];
-  if (status === 'missed' && !isSubstitution) return Infinity;
   if (tokenCount > 1 && overlapsAdjacentWord(expected, heard)) return Infinity;
 
   let cost = tokenCount * (1 - STATUS_WEIGHTS[status]) * MISSED_TOKEN_COST;

@@ -1,6 +1,7 @@
 const APOSTROPHES = /[’‘ʼ′´`]/g;
 const DASHES = /[\u2010-\u2015\u2212]/g;
 const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200d\u2060\ufeff]/g;
+const NON_ASCII = /[^ -~]/;
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 
 /** In normalized text: a word that holds an apostrophe, an elided form, letters, or digits. */
@@ -43,5 +44,6 @@ export function removeSilentAccents(text: string): string {
 }
 
 export function removeAccents(text: string): string {
-  return text.normalize('NFD').replace(COMBINING_ACCENTS, '');
+  // `normalize` is slow, and most tokens have no accent.
+  return NON_ASCII.test(text) ? text.normalize('NFD').replace(COMBINING_ACCENTS, '') : text;
 }

@@ -36,7 +36,12 @@ export function segmentTranscript(words: HeardWord[]): Segment[] {
     if (form) {
       const overlappedWords = [...new Set(wordByOffset.slice(offset, endOffset))];
       const confidence = overlappedWords.map((word) => word.confidence).reduce(getLowerConfidence);
-      segments.push({ ...form, words: overlappedWords, confidence });
+      segments.push({
+        text: form.text,
+        spokenForms: form.spokenForms,
+        words: overlappedWords,
+        confidence,
+      });
     }
     offset = endOffset;
   }
