@@ -1,4 +1,4 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlatList } from 'react-native';
 
 import { Typography } from '@/components/ui';
 import type { AttemptDetail, SessionDetail } from '@/domain/session/session-detail';
@@ -25,12 +25,16 @@ interface AttemptListProps {
   detail: SessionDetail;
 }
 
-/** Virtualized, because a looped line can have hundreds of attempts. */
+/**
+ * Virtualized, because a looped line can have hundreds of attempts. FlatList shows the first rows
+ * in one commit, where FlashList measures them over several.
+ */
 export function AttemptList({ detail: { session, attempts } }: AttemptListProps) {
   const bottomPadding = useBottomPadding();
 
   return (
-    <FlashList
+    <FlatList
+      initialNumToRender={4}
       data={attempts}
       renderItem={renderItem}
       keyExtractor={(attempt) => attempt.id}
