@@ -1,6 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
-import { useStore } from 'zustand';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 
 import { useRuntime } from '@/contexts/RuntimeContext';
 import type { Database } from '@/services/database/database.types';
@@ -16,22 +15,31 @@ export function useDatabaseQuery<Data>(
   loadData: (database: Database, now: Date) => Promise<Data>,
 ): Query<Data> {
   const { database, historyStore } = useRuntime();
-  const revision = useStore(historyStore, (state) => state.revision);
-  const isFocused = useIsFocused();
   const [query, setQuery] = useState<Query<Data>>({ status: 'loading' });
 
-  useEffect(() => {
-    if (!isFocused) return;
-    let isCurrent = true;
-    const retry = historyStore.getState().invalidateQueries;
-    loadData(database, new Date()).then(
-      (data) => isCurrent && setQuery({ status: 'ready', data }),
-      () => isCurrent && setQuery({ status: 'error', retry }),
-    );
-    return () => {
-      isCurrent = false;
-    };
-  }, [database, historyStore, isFocused, loadData, revision]);
+  // Subscriptions, unlike state, do not re-render a screen when it loses focus.
+  useFocusEffect(
+    useCallback(() => {
+      let latestRequestId = 0;
+
+      async function reloadData(): Promise<void> {
+        const requestId = ++latestRequestId;
+        const result = await loadData(database, new Date()).then(
+          (data): Query<Data> => ({ status: 'ready', data }),
+          (): Query<Data> => ({
+            status: 'error',
+            retry: historyStore.getState().invalidateQueries,
+          }),
+        );
+        if (requestId === latestRequestId) setQuery(result);
+      }
+
+      void reloadData();
+      return historyStore.subscribe((state, previousState) => {
+        if (state.revision !== previousState.revision) void reloadData();
+      });
+    }, [database, historyStore, loadData]),
+  );
 
   return query;
 }

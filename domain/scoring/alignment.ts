@@ -1,5 +1,6 @@
 import { classifyPhrase, STATUS_WEIGHTS } from './classification';
 import { buildLattice, type Edge, type LatticeNode } from './lattice';
+import { isMatch } from './matching';
 import { createPhrase, extendPhrase, MAX_PHRASE_TOKEN_COUNT, type Phrase } from './phrase';
 import type { WordStatus } from './scoring.types';
 import type { Segment } from './transcript';
@@ -90,8 +91,8 @@ function findCheaperPairing(
     for (const heard of node.incomingEdges) {
       const previous = table[heard.startNodeIndex]?.[startTokenIndex];
       if (!previous || previous.cost >= lowestCost) continue;
+      if (!isSubstitution(expected, heard) && !isMatch(expected, heard.phrase)) continue;
       const status = classifyPhrase(expected, heard.phrase, heard.confidence);
-      if (status === 'missed' && !isSubstitution(expected, heard)) continue;
       const cost = previous.cost + getPairCost(expected, heard, status);
       if (cost < lowestCost) {
         lowestCost = cost;
