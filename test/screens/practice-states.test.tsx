@@ -5,7 +5,7 @@ import { AccessibilityInfo } from 'react-native';
 import { GAP_MS } from '@/domain/practice/turn-timing';
 import { openTab, pressButton } from '@/test/app/actions';
 import { advanceTime, advanceUntil } from '@/test/app/clock';
-import { getButton, getHeading, getTab, queryHeading, querySessionRows } from '@/test/app/elements';
+import { getHeading, getTab, queryHeading, querySessionRows } from '@/test/app/elements';
 import { FIRST_USER_LINE, LINES } from '@/test/app/fixtures';
 import { launchApp, openStoredDatabase } from '@/test/app/launch';
 import { describeOnAndroid, pressAndroidBack, setAppState, setWindowSize } from '@/test/app/phone';
