@@ -26,4 +26,8 @@ const platformProjects = ['ios', 'android'].map((platform) => ({
   setupFilesAfterEnv: ['<rootDir>/test/app/library-mocks.ts', '<rootDir>/test/app/setup.ts'],
 }));
 
-module.exports = { projects: [nodeProject, ...platformProjects], testTimeout: 60_000 };
+module.exports = {
+  projects: [nodeProject, ...platformProjects],
+  // With an empty cache, a suite's first test also transpiles React Native's lazy imports.
+  testTimeout: 180_000,
+};
