@@ -18,8 +18,8 @@ import { SpeakerLabel } from './SpeakerLabel';
 import { TurnPrompt } from './TurnPrompt';
 
 /**
- * One turn's line and its prompt or result. The slots around the line have fixed heights, so that
- * nothing moves when a banner or the result appears. It scrolls only with very large text.
+ * One turn's line and its prompt or result. The line keeps its position when a banner or the result
+ * appears; content that exceeds the available height scrolls.
  */
 export function TurnView() {
   const isCompact = useIsCompact();

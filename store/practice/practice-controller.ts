@@ -93,7 +93,7 @@ export function createPracticeController(
 
   function reportSaveFailure(): void {
     dispatch({ type: 'saveSettled', hasFailed: true });
-    // The banner leaves with the Practice screen.
+    // After the session ends, the Practice screen unmounts and cannot show its banner.
     if (hasEnded(store.getState())) {
       runtime.toastStore.getState().showToast('Your last attempt was not saved.');
     }

@@ -12,7 +12,7 @@ export interface Turn {
   isFeedbackEnabled: boolean;
   /** Aborts when the turn is discarded. */
   signal: AbortSignal;
-  /** Aborts with `signal`, and when Next ends the response window early. */
+  /** Aborts with `signal`, and when Next ends the response early. It also stops playback. */
   windowSignal: AbortSignal;
   getPartialWords: () => HeardWord[];
   /** Ignores events once `signal` has aborted. */
