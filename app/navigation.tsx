@@ -1,13 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useStore } from 'zustand';
 
 import { TopTabBar } from '@/components/shell/TopTabBar';
 import { Screen } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useAppStateChange } from '@/hooks/useAppStateChange';
-import { useSettings } from '@/hooks/useSettings';
 import type { StackParamList, TabParamList } from '@/types/navigation.types';
 
 import HistoryScreen from './history';
@@ -44,8 +44,8 @@ function Tabs() {
 }
 
 export default function Navigation() {
-  const { historyStore } = useRuntime();
-  const { settings } = useSettings();
+  const { historyStore, settingsStore } = useRuntime();
+  const isOnboarded = useStore(settingsStore, (state) => state.settings.onboarded);
   useAppStateChange((isActive) => {
     if (isActive) void historyStore.getState().recoverSessions();
   });
@@ -54,7 +54,7 @@ export default function Navigation() {
     <NavigationContainer theme={NAVIGATION_THEME}>
       {/* From iOS 26 a back swipe starts anywhere by default, which competes with the slider. */}
       <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
-        {settings.onboarded ? (
+        {isOnboarded ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />
             <Stack.Screen name="ScenarioDetail" component={ScenarioDetailScreen} />

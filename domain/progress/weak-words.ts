@@ -1,5 +1,5 @@
 import type { Line } from '@/domain/catalog/catalog.types';
-import { scoreDisplayWords, toWordKey } from '@/domain/scoring';
+import { scoreDisplayWords, toWordKey, trimPunctuation } from '@/domain/scoring';
 import type { ScoredWord } from '@/domain/scoring/scoring.types';
 import type { NewAttempt } from '@/domain/session/session.types';
 
@@ -9,7 +9,6 @@ import type { RecentWeakWord, WeakWord } from './progress.types';
 export const RECENT_ATTEMPT_COUNT = 200;
 
 const MAX_WORD_COUNT = 5;
-const SURROUNDING_PUNCTUATION = /^[\s«“"(]+|[\s»”").,;:!?…]+$/g;
 
 interface WordOccurrence extends ScoredWord {
   wordKey: string;
@@ -19,7 +18,7 @@ interface WordOccurrence extends ScoredWord {
 function listOccurrences({ lineId, lineText, wordScores }: NewAttempt): WordOccurrence[] {
   return scoreDisplayWords(lineText, wordScores).map(({ text, status, heard }) => ({
     wordKey: toWordKey(text),
-    text: text.replace(SURROUNDING_PUNCTUATION, ''),
+    text: trimPunctuation(text),
     status,
     heard,
     lineId,

@@ -9,10 +9,14 @@ export function splitDisplayWords(text: string): string[] {
   return text.split(/[ \t\r\n]/).filter((word) => word.trim() !== '');
 }
 
+/** Returns the word without outer punctuation: "L’hôtel ?" gives "L’hôtel". */
+export function trimPunctuation(displayWordText: string): string {
+  return FIRST_TO_LAST_ALPHANUMERIC.exec(displayWordText)?.[0] ?? '';
+}
+
 /** Returns the word in lower case without outer punctuation: "L’hôtel ?" gives "l’hôtel". */
 export function toWordKey(displayWordText: string): string {
-  const text = formatApostrophes(displayWordText.normalize('NFC').toLowerCase());
-  return FIRST_TO_LAST_ALPHANUMERIC.exec(text)?.[0] ?? '';
+  return trimPunctuation(formatApostrophes(displayWordText.normalize('NFC').toLowerCase()));
 }
 
 /**

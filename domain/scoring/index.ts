@@ -1,5 +1,5 @@
 // docs/scoring.md gives the rules, and the order in which to read these modules.
-export { scoreDisplayWords, splitDisplayWords, toWordKey } from './display-words';
+export { scoreDisplayWords, splitDisplayWords, toWordKey, trimPunctuation } from './display-words';
 export { hasReachedLineEnd } from './line-end';
 export { markTranscript } from './mark-transcript';
 export { tokenize } from './normalization';

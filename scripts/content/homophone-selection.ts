@@ -1,4 +1,5 @@
 import { ELIDED_FORMS } from '@/domain/scoring/elided-forms';
+import { MAX_PHRASE_TOKEN_COUNT } from '@/domain/scoring/phrase';
 import type { HomophoneTable } from '@/domain/scoring/scoring.types';
 
 import type { Lexicon } from './homophone-lexicon';
@@ -32,9 +33,13 @@ function groupByPronunciation(lexicon: Lexicon): Map<string, string[]> {
   return wordsByKey;
 }
 
-/** Returns each run of one to three consecutive tokens. */
+/** Returns each run of one to `MAX_PHRASE_TOKEN_COUNT` consecutive tokens. */
 function listPhrases(tokens: string[]): string[][] {
-  return tokens.flatMap((_, index) => [1, 2, 3].map((count) => tokens.slice(index, index + count)));
+  return tokens.flatMap((_, index) =>
+    Array.from({ length: MAX_PHRASE_TOKEN_COUNT }, (_, offset) =>
+      tokens.slice(index, index + offset + 1),
+    ),
+  );
 }
 
 function getPhraseKeys(tokens: string[], lexicon: Lexicon): string[] {

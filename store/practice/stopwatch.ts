@@ -8,15 +8,15 @@ export function createStopwatch(initialMs: number): Stopwatch {
   let accumulatedMs = initialMs;
   let startTimeMs: number | null = null;
 
-  function measureElapsedMs(): number {
+  function getElapsedMs(): number {
     return accumulatedMs + (startTimeMs === null ? 0 : performance.now() - startTimeMs);
   }
 
   return {
     setRunning(isRunning) {
-      accumulatedMs = measureElapsedMs();
+      accumulatedMs = getElapsedMs();
       startTimeMs = isRunning ? performance.now() : null;
     },
-    getElapsedMs: () => Math.round(measureElapsedMs()),
+    getElapsedMs,
   };
 }
